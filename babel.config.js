@@ -1,0 +1,2 @@
+// babel-preset-expo includes the React Native preset and the worklets plugin.
+module.exports = { presets: ['babel-preset-expo'] };

@@ -1,0 +1,3 @@
+export interface CameraService {
+  requestPermission(): Promise<'granted' | 'denied'>;
+}
