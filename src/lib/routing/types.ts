@@ -1,11 +1,14 @@
 import type { FloodRisk, PassageType, Point } from '../cave/types';
 
-export interface RouteRequest {
+export interface RouteOptions {
+  avoidHighFlood: boolean;
+  avoidSqueeze: boolean;
+}
+
+export interface RouteRequest extends RouteOptions {
   startNodeId: string;
   endNodeId: string;
   viaNodeIds: readonly string[];
-  avoidHighFlood: boolean;
-  avoidSqueeze: boolean;
 }
 
 export interface RoutePath {
@@ -16,10 +19,14 @@ export interface RoutePath {
   totalCost: number;
 }
 
+/** A path to an exit or a refuge. It crosses high flood risk only if every such path does. */
+export interface EscapePath {
+  path: RoutePath;
+  crossesHighFloodRisk: boolean;
+}
+
 export type EscapePlan =
-  | { status: 'found'; path: RoutePath; crossesHighFloodRisk: boolean }
-  | { status: 'noExit' }
-  | { status: 'unreachable' };
+  ({ status: 'found' } & EscapePath) | { status: 'noExit' } | { status: 'unreachable' };
 
 /** A node on a route. Self-contained, so that a session can store it. */
 export interface Waypoint extends Point {
