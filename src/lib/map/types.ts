@@ -27,6 +27,12 @@ export interface MapTransform {
   offsetY: number;
 }
 
+export interface MapViewport {
+  /** In dp. */
+  size: Size;
+  transform: MapTransform;
+}
+
 /** Ordered from the bottom layer to the top. */
 export const LINE_KINDS = [
   /** A wide highlight beneath the passages. */

@@ -1,0 +1,116 @@
+import { getNodeName } from '../cave/names';
+import type { Point } from '../cave/types';
+import { containsBounds, createBoundsAround, intersectsBounds } from './bounds';
+import { NODE_SYMBOL_KINDS, type NodeSymbolKind, type PlacedNode } from './nodeScene';
+import type { Bounds } from './types';
+
+const MAX_LABEL_COUNT = 30;
+/** Bounds the work on a map that has thousands of labelled nodes. */
+const MAX_CANDIDATE_COUNT = 120;
+export const LABEL_PADDING_DP = 4;
+export const LABEL_LINE_HEIGHT_EM = 1.3;
+const LABEL_GAP_DP = 2;
+const SYMBOL_RADII_DP: Record<NodeSymbolKind, number> = {
+  junction: 7,
+  landmark: 10,
+  refuge: 12,
+  exit: 13,
+};
+const PIN_RADIUS_DP = 16;
+
+export interface PlacedLabel {
+  nodeId: string;
+  text: string;
+  /** In dp. */
+  box: Bounds;
+}
+
+export interface LabelLayout {
+  fontSizeDp: number;
+  /** Labels stay inside this area, in dp. */
+  area: Bounds;
+  /** Areas that labels avoid, in dp. */
+  obstacles: readonly Bounds[];
+  /** The positions of pins in dp. A node beneath a pin is always named, and first. */
+  pinPositions: readonly Point[];
+}
+
+/** Upper bounds of the advance widths in Atkinson Hyperlegible Bold and its fallback fonts. */
+function estimateCharacterWidthEm(character: string): number {
+  if (/[ iIjlftr1.,:;'’!()]/.test(character)) {
+    return 0.42;
+  }
+  if (/[a-ln-vx-z]/.test(character)) {
+    return 0.59;
+  }
+  if (/[mwMW@%]/.test(character)) {
+    return 0.92;
+  }
+  return character < '\u0530' ? 0.72 : 1.25;
+}
+
+function estimateWidthDp(text: string, fontSizeDp: number): number {
+  const widthEm = Array.from(text).reduce((sum, item) => sum + estimateCharacterWidthEm(item), 0);
+  return widthEm * fontSizeDp + 2 * LABEL_PADDING_DP;
+}
+
+/** Returns the boxes above, below, right and left of a symbol, in order of preference. */
+function listCandidateBoxes(
+  { x, y }: Point,
+  symbolRadiusDp: number,
+  text: string,
+  { fontSizeDp, area }: LabelLayout,
+): Bounds[] {
+  const halfWidth = estimateWidthDp(text, fontSizeDp) / 2;
+  const halfHeight = (fontSizeDp * LABEL_LINE_HEIGHT_EM) / 2;
+  const clearance = symbolRadiusDp + LABEL_GAP_DP;
+  // A label above or below slides sideways to stay on screen, while it still spans its symbol.
+  const shift = Math.min(area.maxX - halfWidth, Math.max(area.minX + halfWidth, x)) - x;
+  const centerX = Math.abs(shift) < halfWidth ? x + shift : x;
+  return [
+    { x: centerX, y: y - clearance - halfHeight },
+    { x: centerX, y: y + clearance + halfHeight },
+    { x: x + clearance + halfWidth, y },
+    { x: x - clearance - halfWidth, y },
+  ].map(center => createBoundsAround(center, halfWidth, halfHeight));
+}
+
+/** Names the nodes in order of importance, and drops each label that has no free position. */
+export function placeLabels(nodes: readonly PlacedNode[], layout: LabelLayout): PlacedLabel[] {
+  const symbols = nodes.map(({ node, kind, position }) => {
+    const isPinned = layout.pinPositions.some(({ x, y }) => x === position.x && y === position.y);
+    return {
+      node,
+      position,
+      hasLabel: isPinned || kind === 'exit' || node.label !== '',
+      radiusDp: isPinned ? PIN_RADIUS_DP : SYMBOL_RADII_DP[kind],
+      priority: isPinned ? NODE_SYMBOL_KINDS.length : NODE_SYMBOL_KINDS.indexOf(kind),
+    };
+  });
+  const candidates = symbols
+    .filter(symbol => symbol.hasLabel)
+    .sort((first, second) => second.priority - first.priority)
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const occupiedBoxes = [
+    ...layout.obstacles,
+    ...layout.pinPositions.map(position => createBoundsAround(position, PIN_RADIUS_DP)),
+    ...symbols.map(({ position, radiusDp }) => createBoundsAround(position, radiusDp)),
+  ];
+  const labels: PlacedLabel[] = [];
+  for (const { node, position, radiusDp } of candidates) {
+    const text = getNodeName(node);
+    const box = listCandidateBoxes(position, radiusDp, text, layout).find(
+      candidate =>
+        containsBounds(layout.area, candidate) &&
+        !occupiedBoxes.some(occupied => intersectsBounds(occupied, candidate)),
+    );
+    if (box) {
+      occupiedBoxes.push(box);
+      labels.push({ nodeId: node.id, text, box });
+    }
+    if (labels.length === MAX_LABEL_COUNT) {
+      break;
+    }
+  }
+  return labels;
+}
