@@ -1,31 +1,26 @@
 import { buildPath } from './buildPath';
 import { findCheapestArcs } from './dijkstra';
 import { blockPassages, getExcludedFlags, type CaveGraph } from './graph';
-import type { RoutePath, RouteRequest } from './types';
+import type { RoutePath, RouteRequest, RouteStops } from './types';
 
-/**
- * Returns the cheapest path that visits the via nodes in order, or null if a leg has no path or a
- * requested node does not exist.
- */
-export function planRoute(
+/** Chains the cheapest legs between consecutive stops; null if a leg or a stop does not exist. */
+export function findChainedPath(
   graph: CaveGraph,
-  request: RouteRequest,
-  blockedPassageIds: readonly string[] = [],
+  stops: RouteStops,
+  excludedFlags: number,
 ): RoutePath | null {
-  const startIndex = graph.nodeIndexById.get(request.startNodeId);
+  const startIndex = graph.nodeIndexById.get(stops.startNodeId);
   if (startIndex === undefined) {
     return null;
   }
-  const openGraph = blockPassages(graph, blockedPassageIds);
-  const excludedFlags = getExcludedFlags(request);
   let arcs: number[] = [];
   let legStartIndex = startIndex;
-  for (const stopNodeId of [...request.viaNodeIds, request.endNodeId]) {
+  for (const stopNodeId of [...stops.viaNodeIds, stops.endNodeId]) {
     const legEndIndex = graph.nodeIndexById.get(stopNodeId);
     if (legEndIndex === undefined) {
       return null;
     }
-    const legArcs = findCheapestArcs(openGraph, legStartIndex, [legEndIndex], excludedFlags);
+    const legArcs = findCheapestArcs(graph, legStartIndex, [legEndIndex], excludedFlags);
     if (!legArcs) {
       return null;
     }
@@ -33,4 +28,14 @@ export function planRoute(
     legStartIndex = legEndIndex;
   }
   return buildPath(graph, startIndex, arcs);
+}
+
+/** Returns the cheapest path that visits the via nodes in order, or null if there is none. */
+export function planRoute(
+  graph: CaveGraph,
+  request: RouteRequest,
+  blockedPassageIds: readonly string[] = [],
+): RoutePath | null {
+  const openGraph = blockPassages(graph, blockedPassageIds);
+  return findChainedPath(openGraph, request, getExcludedFlags(request));
 }

@@ -5,11 +5,13 @@ export interface RouteOptions {
   avoidSqueeze: boolean;
 }
 
-export interface RouteRequest extends RouteOptions {
+export interface RouteStops {
   startNodeId: string;
   endNodeId: string;
   viaNodeIds: readonly string[];
 }
+
+export interface RouteRequest extends RouteStops, RouteOptions {}
 
 export interface RoutePath {
   nodeIds: string[];
