@@ -15,6 +15,20 @@ const indexSchema = v.pipe(magnitudeSchema, v.integer());
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const pointSchema = v.object({ x: finiteNumberSchema, y: finiteNumberSchema });
 
+const caveSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  imageUri: v.string(),
+  thumbnailUri: v.string(),
+  imageWidth: indexSchema,
+  imageHeight: indexSchema,
+  metresPerPixel: v.nullable(magnitudeSchema),
+  northOffsetDeg: indexSchema,
+  declinationDeg: finiteNumberSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
 const stepSchema = v.object({
   passageId: v.string(),
   passageType: v.picklist(PASSAGE_TYPES),
@@ -77,7 +91,9 @@ export const sessionSchema: v.GenericSchema<Session> = v.pipe(
     log: v.array(logEntrySchema),
     goal: goalSchema,
     itinerary: itinerarySchema,
-    magneticNorthDeg: finiteNumberSchema,
+    cave: caveSchema,
+    exitNodeIds: v.array(v.string()),
+    refugeNodeIds: v.array(v.string()),
     blockedPassageIds: v.array(v.string()),
     detour: v.nullable(detourSchema),
     handsFreeMode: v.picklist(HANDS_FREE_MODES),

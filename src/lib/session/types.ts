@@ -1,3 +1,4 @@
+import type { Cave } from '../cave/types';
 import type { Itinerary } from '../routing/types';
 
 export const SESSION_MODES = ['normal', 'escape'] as const;
@@ -57,8 +58,10 @@ export interface Session {
   log: SessionLogEntry[];
   goal: SessionGoal;
   itinerary: Itinerary;
-  /** Clockwise from image-up to magnetic north, when the session started. */
-  magneticNorthDeg: number;
+  /** With `itinerary`, these three allow an escape along the route while the cave is unreadable. */
+  cave: Cave;
+  exitNodeIds: string[];
+  refugeNodeIds: string[];
   blockedPassageIds: string[];
   detour: Detour | null;
   handsFreeMode: HandsFreeMode;

@@ -1,0 +1,10 @@
+export * from './blockages';
+export * from './createSession';
+export * from './escape';
+export * from './progress';
+export * from './routeBack';
+export * from './snapshotMap';
+export * from './stateMachine';
+export * from './stepGuidance';
+export * from './timedAdvance';
+export type * from './types';

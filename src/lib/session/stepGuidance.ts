@@ -1,0 +1,60 @@
+import { computeTurnDeg } from '../angles';
+import type { RouteStep } from '../routing/types';
+import { getCurrentStep } from './progress';
+import type { Session } from './types';
+
+const MAX_STRAIGHT_DEG = 20;
+const MAX_BEAR_DEG = 60;
+const MAX_TURN_DEG = 125;
+const MAX_SHARP_DEG = 165;
+
+export interface StepHazard {
+  label: string;
+  isSevere: boolean;
+}
+
+/** Describes `turnDeg`, which is in [-180, 180) and positive clockwise. */
+export function describeTurn(turnDeg: number): string {
+  const magnitudeDeg = Math.abs(turnDeg);
+  const side = turnDeg < 0 ? 'left' : 'right';
+  if (magnitudeDeg <= MAX_STRAIGHT_DEG) {
+    return 'Straight on';
+  }
+  if (magnitudeDeg <= MAX_BEAR_DEG) {
+    return `Bear ${side}`;
+  }
+  if (magnitudeDeg <= MAX_TURN_DEG) {
+    return `Turn ${side}`;
+  }
+  return magnitudeDeg <= MAX_SHARP_DEG ? `Sharp ${side}` : 'Double back';
+}
+
+/** Returns the turn from the previous step into the current one, or null if it is unknown. */
+export function getCurrentTurnDeg(session: Session): number | null {
+  const { currentIndex, itinerary, detour } = session;
+  const step = getCurrentStep(session);
+  // At the start of a detour the caver returns from the blocked passage, not from the previous step.
+  if (!step || currentIndex === 0 || detour?.startIndex === currentIndex) {
+    return null;
+  }
+  const { arrivalBearingDeg } = itinerary.steps[currentIndex - 1];
+  if (arrivalBearingDeg === null || step.bearingDeg === null) {
+    return null;
+  }
+  return computeTurnDeg(arrivalBearingDeg, step.bearingDeg);
+}
+
+/** Returns the hazards that the step's own text, which names the passage type, does not state. */
+export function listStepHazards(step: RouteStep): StepHazard[] {
+  const hazards: StepHazard[] = [];
+  if (step.floodRisk === 'high') {
+    hazards.push({ label: 'High flood risk', isSevere: true });
+  }
+  if (step.oneWay) {
+    hazards.push({ label: 'One-way', isSevere: true });
+  }
+  if (step.floodRisk === 'low') {
+    hazards.push({ label: 'Low flood risk', isSevere: false });
+  }
+  return hazards;
+}
