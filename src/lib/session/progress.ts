@@ -36,7 +36,7 @@ export function isPositionEstimated({ log }: Session): boolean {
 
 /** Returns the index of the last waypoint that the caver confirmed by a tap or a shake. */
 export function getConfirmedIndex(session: Session): number {
-  return session.log.findLast(entry => !entry.isEstimate)?.index ?? 0;
+  return session.log.filter(entry => !entry.isEstimate).pop()?.index ?? 0;
 }
 
 /** True if the current step was reported blocked and no detour replaced it. */

@@ -1,5 +1,4 @@
 import { computeTurnDeg } from '../angles';
-import type { RouteStep } from '../routing/types';
 import { getCurrentStep } from './progress';
 import type { Session } from './types';
 
@@ -7,11 +6,6 @@ const MAX_STRAIGHT_DEG = 20;
 const MAX_BEAR_DEG = 60;
 const MAX_TURN_DEG = 125;
 const MAX_SHARP_DEG = 165;
-
-export interface StepHazard {
-  label: string;
-  isSevere: boolean;
-}
 
 /** Describes `turnDeg`, which is in [-180, 180) and positive clockwise. */
 export function describeTurn(turnDeg: number): string {
@@ -42,19 +36,4 @@ export function getCurrentTurnDeg(session: Session): number | null {
     return null;
   }
   return computeTurnDeg(arrivalBearingDeg, step.bearingDeg);
-}
-
-/** Returns the hazards that the step's own text, which names the passage type, does not state. */
-export function listStepHazards(step: RouteStep): StepHazard[] {
-  const hazards: StepHazard[] = [];
-  if (step.floodRisk === 'high') {
-    hazards.push({ label: 'High flood risk', isSevere: true });
-  }
-  if (step.oneWay) {
-    hazards.push({ label: 'One-way', isSevere: true });
-  }
-  if (step.floodRisk === 'low') {
-    hazards.push({ label: 'Low flood risk', isSevere: false });
-  }
-  return hazards;
 }
