@@ -1,0 +1,31 @@
+import { useSyncExternalStore } from 'react';
+
+import { useDataStore, useObservable } from './DataContext';
+
+export interface SaveStatusValue {
+  status: 'saved' | 'saving' | 'failed';
+  isDiskFull: boolean;
+  retry(): void;
+}
+
+export function useSaveStatus(): SaveStatusValue {
+  const { writeQueue } = useDataStore();
+  const status = useObservable(writeQueue.status);
+  const isDiskFull = status === 'diskFull';
+  return { status: isDiskFull ? 'failed' : status, isDiskFull, retry: writeQueue.retryWrites };
+}
+
+export interface SaveFailure {
+  isDiskFull: boolean;
+  retry(): void;
+}
+
+/** Unlike useSaveStatus, does not re-render for a successful write. */
+export function useSaveFailure(): SaveFailure | null {
+  const { status, retryWrites } = useDataStore().writeQueue;
+  const failure = useSyncExternalStore(status.subscribe, () => {
+    const value = status.getValue();
+    return value === 'saved' || value === 'saving' ? null : value;
+  });
+  return failure && { isDiskFull: failure === 'diskFull', retry: retryWrites };
+}
