@@ -8,6 +8,8 @@ import {
   type EditHistory,
 } from '../lib/cave/editHistory';
 import type { CaveMap } from '../lib/cave/types';
+import { refreshRouteTotals } from '../lib/routing/routeTotals';
+import type { Settings } from '../lib/settings';
 import type { KeyValueStore } from '../services/keyValueStore';
 import {
   readCaveMap,
@@ -39,15 +41,22 @@ export class CaveStore {
 
   private readonly store: KeyValueStore;
   private readonly queue: WriteQueue;
+  private readonly settings: Observable<Settings>;
   private readonly unsavedRecordTypes = new Set<GraphRecordType>();
   private summary: CaveSummary | null = null;
   private history: EditHistory | null = null;
   private pendingLoad: Promise<void> | null = null;
   private isDeleted = false;
 
-  constructor(store: KeyValueStore, queue: WriteQueue, caveId: string) {
+  constructor(
+    store: KeyValueStore,
+    queue: WriteQueue,
+    settings: Observable<Settings>,
+    caveId: string,
+  ) {
     this.store = store;
     this.queue = queue;
+    this.settings = settings;
     this.caveId = caveId;
     this.listEntry = new Observable<CaveListEntry>({ status: 'readFailed', caveId });
   }
@@ -149,7 +158,11 @@ export class CaveStore {
       return;
     }
     const cave = { ...history.caveMap.cave, updatedAt: new Date().toISOString() };
-    const caveMap = { ...history.caveMap, cave };
+    const routes =
+      history.caveMap.passages === previous.caveMap.passages
+        ? history.caveMap.routes
+        : refreshRouteTotals(history.caveMap, this.settings.getValue().paceMPerMin);
+    const caveMap = { ...history.caveMap, cave, routes };
     for (const recordType of GRAPH_RECORD_TYPES) {
       if (caveMap[recordType] !== previous.caveMap[recordType]) {
         this.unsavedRecordTypes.add(recordType);

@@ -57,6 +57,23 @@ export class DataStore {
       }
     });
 
+  /** Reads again the settings and the session, if their last read ended in a read error. */
+  readonly retryReads = async (): Promise<void> => {
+    const read = this.writeQueue.runTask(async () => {
+      const keys = await this.services.keyValueStore.getAllKeys();
+      if (this.settingsStore.readFailure.getValue() === 'readFailed') {
+        await this.settingsStore.loadSettings(keys);
+      }
+      if (this.sessionStore.readFailure.getValue() === 'readFailed') {
+        await this.sessionStore.loadSession(keys);
+        this.discardOrphanedSession();
+        await this.preloadSessionCave();
+      }
+    });
+    // If getAllKeys rejects, each `readFailure` keeps its value.
+    await Promise.allSettled([read]);
+  };
+
   /** For an unknown `caveId`, returns a store whose map is `missing`. */
   getCaveStore(caveId: string): CaveStore {
     const knownStore = this.caveStores.get(caveId);
@@ -144,7 +161,8 @@ export class DataStore {
   }
 
   private createCaveStore(caveId: string): CaveStore {
-    return new CaveStore(this.services.keyValueStore, this.writeQueue, caveId);
+    const { settings } = this.settingsStore;
+    return new CaveStore(this.services.keyValueStore, this.writeQueue, settings, caveId);
   }
 
   private addCaveStore(caveId: string): CaveStore {

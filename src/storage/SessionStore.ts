@@ -22,7 +22,9 @@ export class SessionStore {
 
   async loadSession(keys: readonly string[]): Promise<void> {
     try {
-      this.session.setValue(await this.repository.readData(keys));
+      const storedSession = await this.repository.readData(keys);
+      // A session that started during the read is the newer one.
+      this.session.setValue(this.session.getValue() ?? storedSession);
       this.readFailure.setValue(null);
     } catch (error) {
       this.readFailure.setValue(getReadFailureReason(error));
@@ -36,8 +38,10 @@ export class SessionStore {
     }
   };
 
-  /** Supersedes the stored session, even an unreadable one. */
-  saveSession(session: Session | null): void {
+  /** Continues without the unreadable session, which stays in storage. */
+  readonly dismissReadFailure = (): void => this.saveSession(this.session.getValue());
+
+  private saveSession(session: Session | null): void {
     this.session.setValue(session);
     this.readFailure.setValue(null);
     this.queue.scheduleWrite(this.repository.name, () => this.repository.writeData(session));

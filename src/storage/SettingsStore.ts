@@ -44,6 +44,12 @@ export class SettingsStore {
     this.queue.scheduleWrite(this.repository.name, () => this.writeSettings());
   };
 
+  /** Continues without the unreadable settings, which stay in storage. */
+  readonly dismissReadFailure = (): void => {
+    this.readFailure.setValue(null);
+    this.updateSettings({});
+  };
+
   private async writeSettings(): Promise<void> {
     // After a read error the stored settings may be intact, and the defaults must not replace them.
     if (this.readFailure.getValue() === 'readFailed') {

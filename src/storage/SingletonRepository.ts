@@ -13,10 +13,13 @@ import { sessionSchema } from './sessionSchema';
  * later values from being saved, so writes then go to the next generation of the key.
  */
 export class SingletonRepository<Data> {
-  private readonly store: KeyValueStore;
   readonly name: string;
+
+  private readonly store: KeyValueStore;
   private readonly schema: v.GenericSchema<Data | null>;
-  private writableGeneration = 0;
+  private generation = 0;
+  /** False while the value of `generation` exists and has not been read successfully. */
+  private isOverwritable = true;
 
   constructor(store: KeyValueStore, name: string, schema: v.GenericSchema<Data>) {
     this.store = store;
@@ -26,26 +29,33 @@ export class SingletonRepository<Data> {
 
   /** Reads the latest generation among `keys`. Returns null if there is none. */
   async readData(keys: readonly string[]): Promise<Data | null> {
-    let generationCount = 0;
-    while (keys.includes(getGenerationKey(this.name, generationCount))) {
-      generationCount++;
+    let generation = 0;
+    while (keys.includes(getGenerationKey(this.name, generation + 1))) {
+      generation++;
     }
-    this.writableGeneration = generationCount;
-    if (generationCount === 0) {
-      return null;
-    }
-    const latestKey = getGenerationKey(this.name, generationCount - 1);
-    const data = await readRecord(this.store, latestKey, this.schema);
-    this.writableGeneration = generationCount - 1;
+    const key = getGenerationKey(this.name, generation);
+    this.generation = generation;
+    this.isOverwritable = false;
+    const data = keys.includes(key) ? await readRecord(this.store, key, this.schema) : null;
+    this.isOverwritable = true;
     return data;
   }
 
-  writeData(data: Data | null): Promise<void> {
-    const key = getGenerationKey(this.name, this.writableGeneration);
+  async writeData(data: Data | null): Promise<void> {
+    if (!this.isOverwritable) {
+      // A transient read error needs no new generation.
+      await Promise.allSettled([this.store.getAllKeys().then(keys => this.readData(keys))]);
+    }
+    const generation = this.isOverwritable ? this.generation : this.generation + 1;
+    const key = getGenerationKey(this.name, generation);
     // Removing a later generation would expose the unreadable one before it.
-    return data === null && this.writableGeneration === 0
-      ? removeRecord(this.store, key)
-      : writeRecords(this.store, { [key]: data });
+    if (data === null && generation === 0) {
+      await removeRecord(this.store, key);
+    } else {
+      await writeRecords(this.store, { [key]: data });
+    }
+    this.generation = generation;
+    this.isOverwritable = true;
   }
 }
 

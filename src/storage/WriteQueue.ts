@@ -17,7 +17,8 @@ export class WriteQueue {
   private lastTask: Promise<unknown> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = INITIAL_RETRY_DELAY_MS;
-  private isAutoRetryEnabled = true;
+  private isAutoRetryEnabled = false;
+  private isWriting = false;
 
   /** Runs `task` once, after all earlier tasks. Its failure is the caller's to report. */
   runTask<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -55,6 +56,7 @@ export class WriteQueue {
     await this.lastTask;
   }
 
+  /** While enabled, failed writes are retried with exponential back-off. */
   setAutoRetry(isEnabled: boolean): void {
     this.isAutoRetryEnabled = isEnabled;
     this.updateRetryTimer();
@@ -66,12 +68,14 @@ export class WriteQueue {
       return;
     }
     this.waitingWrites.delete(recordId);
+    this.isWriting = true;
     try {
       await write();
       this.failures.delete(recordId);
     } catch (error) {
       this.failures.set(recordId, { write, error });
     }
+    this.isWriting = false;
     this.publishStatus();
     this.updateRetryTimer();
   }
@@ -82,7 +86,7 @@ export class WriteQueue {
       const isDiskFull = failures.some(({ error }) => hasErrorCode(error, 'diskFull'));
       this.status.setValue(isDiskFull ? 'diskFull' : 'failed');
     } else {
-      this.status.setValue(this.waitingWrites.size > 0 ? 'saving' : 'saved');
+      this.status.setValue(this.isWriting || this.waitingWrites.size > 0 ? 'saving' : 'saved');
     }
   }
 

@@ -1,19 +1,25 @@
 import type { Cave } from '../lib/cave/types';
-import type { Services } from '../services';
+import { SURVEY_DIRECTORY, type FileStore } from '../services/fileStore';
+import type { KeyValueStore } from '../services/keyValueStore';
 import { hasErrorCode } from '../services/ServiceError';
 import { findCaveIds, findDeletionCaveIds, getCaveKeyPrefix, getDeletionKey } from './keys';
 import { readRecord, removeMatchingKeys, writeRecords } from './records';
 import { filePathsSchema } from './schemas';
 
-export type StorageServices = Pick<Services, 'keyValueStore' | 'fileStore'>;
+export interface StorageServices {
+  keyValueStore: KeyValueStore;
+  fileStore: Pick<FileStore, 'listFiles' | 'deleteFile'>;
+}
 
-export function getCaveFilePaths(cave: Cave): string[] {
+function getCaveFilePaths(cave: Cave): string[] {
   return [cave.imageUri, cave.thumbnailUri];
 }
 
-/** An unreadable cave's files are identified by the cave id in their names. */
+/** An unreadable cave's files are identified by the cave id that starts their names. */
 async function findFilePaths(services: StorageServices, caveId: string): Promise<string[]> {
-  return (await services.fileStore.listFiles()).filter(path => path.includes(caveId));
+  const prefixes = ['.', '-'].map(separator => `${SURVEY_DIRECTORY}/${caveId}${separator}`);
+  const paths = await services.fileStore.listFiles();
+  return paths.filter(path => prefixes.some(prefix => path.startsWith(prefix)));
 }
 
 async function deleteFiles(services: StorageServices, filePaths: string[]): Promise<void> {
