@@ -1,5 +1,8 @@
+export { convertNodeToBend, deleteBend, insertBend, moveBend } from './bends';
 export { CapacityError } from './capacity';
+export { followLine, type FollowedLine, type FollowRequest } from './followLine';
 export { calibrateCave, computeLengthM, type Calibration } from './lengths';
+export { mergeOverlaps } from './mergeOverlaps';
 export {
   addNode,
   addNodes,
@@ -21,4 +24,5 @@ export {
   type PassageDraft,
 } from './passages';
 export { getAttachedPassages, getEndNodes, getPolyline, getRecord } from './records';
+export { isImpassableAsWater, restylePassages, type Restyle } from './restyle';
 export { splitPassage, type SplitRequest } from './splitPassage';

@@ -1,0 +1,41 @@
+import { measureDistancePx } from '../cave/geometry';
+import type { CaveMap, Point } from '../cave/types';
+import { mergeOverlaps } from './mergeOverlaps';
+import { setBendPoints } from './passages';
+import { getEndNodes } from './records';
+
+/** A passage that is saved as a straight line and waits for the tracer. */
+export interface FollowRequest {
+  passageId: string;
+  start: Point;
+  end: Point;
+}
+
+export interface FollowedLine {
+  bendPoints: Point[];
+  /** The greatest distance between two lines that trace this passage. */
+  tolerancePx: number;
+}
+
+/** False once the passage has been deleted, split, bent, moved or given a typed length. */
+export function isAwaitingFollow(caveMap: CaveMap, request: FollowRequest): boolean {
+  const passage = caveMap.passages.find(({ id }) => id === request.passageId);
+  if (!passage || passage.bendPoints.length > 0 || passage.lengthOverridden) {
+    return false;
+  }
+  const [from, to] = getEndNodes(caveMap, passage);
+  return measureDistancePx(from, request.start) === 0 && measureDistancePx(to, request.end) === 0;
+}
+
+/**
+ * Bends the requested passage along `line`, and branches it from the passages that it runs along.
+ * Returns `caveMap` itself if the request is out of date.
+ * @throws CapacityError
+ */
+export function followLine(caveMap: CaveMap, request: FollowRequest, line: FollowedLine): CaveMap {
+  if (!isAwaitingFollow(caveMap, request)) {
+    return caveMap;
+  }
+  const bent = setBendPoints(caveMap, request.passageId, line.bendPoints);
+  return mergeOverlaps(bent, request.passageId, line.tolerancePx);
+}
