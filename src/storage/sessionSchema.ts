@@ -8,26 +8,7 @@ import {
   SESSION_STATES,
   type Session,
 } from '../lib/session/types';
-
-const finiteNumberSchema = v.pipe(v.number(), v.finite());
-const magnitudeSchema = v.pipe(finiteNumberSchema, v.minValue(0));
-const indexSchema = v.pipe(magnitudeSchema, v.integer());
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
-const pointSchema = v.object({ x: finiteNumberSchema, y: finiteNumberSchema });
-
-const caveSchema = v.object({
-  id: v.string(),
-  name: v.string(),
-  imageUri: v.string(),
-  thumbnailUri: v.string(),
-  imageWidth: indexSchema,
-  imageHeight: indexSchema,
-  metresPerPixel: v.nullable(magnitudeSchema),
-  northOffsetDeg: indexSchema,
-  declinationDeg: finiteNumberSchema,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+import { caveSchema, indexSchema, magnitudeSchema, pointSchema, timestampSchema } from './schemas';
 
 const stepSchema = v.object({
   passageId: v.string(),
