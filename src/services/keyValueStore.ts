@@ -4,6 +4,7 @@ export interface KeyValueStore {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Writes all of `entries` in one transaction. */
   setMany(entries: Record<string, string>): Promise<void>;
+  /** Removes all of `keys` in one transaction. */
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
 }

@@ -26,5 +26,5 @@ export const DEFAULT_SETTINGS: Settings = {
 
 export const PACE_RANGE_M_PER_MIN = { min: 2, max: 60 };
 
-/** The minimum is above the acceleration of ordinary walking, gravity included. */
-export const SHAKE_THRESHOLD_RANGE_G = { min: 1.6, max: 3.6 };
+/** From above the acceleration of walking to below the 4 g at which some accelerometers saturate. */
+export const SHAKE_THRESHOLD_RANGE_G = { min: 1.6, max: 3.5 };
