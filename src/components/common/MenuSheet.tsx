@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconComponent } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface MenuItem {
+  label: string;
+  description?: string;
+  icon: IconComponent;
+  isDestructive?: boolean;
+  /** Responsible for closing or replacing the sheet. */
+  onPress: () => void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  items: MenuItem[];
+  onClose: () => void;
+}
+
+export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        {items.map(({ label, description, icon, isDestructive, onPress }) => {
+          const color = isDestructive ? 'dangerText' : 'text';
+          return (
+            <ListRow
+              key={label}
+              title={label}
+              subtitle={description}
+              titleColor={color}
+              leading={<Icon icon={icon} color={color} />}
+              onPress={onPress}
+            />
+          );
+        })}
+      </View>
+    </Sheet>
+  );
+}

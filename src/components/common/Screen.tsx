@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** The body. It extends under the home indicator; <Panel> and <ScreenFooter> clear it. */
+  children: ReactNode;
+}
+
+export function Screen({ children, ...headerProps }: ScreenProps): ReactElement {
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    // Android draws edge to edge and does not resize the window, so both platforms need padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
+      <View style={{ paddingTop: insets.top }}>
+        <ScreenHeader {...headerProps} />
+      </View>
+      <View style={styles.body}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1, overflow: 'hidden' },
+}));

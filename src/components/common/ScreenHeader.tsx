@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** `none` is for the start screen, which has a larger title instead. */
+  backButton?: 'back' | 'close' | 'none';
+  /** The back button's accessibility label. */
+  backLabel?: string;
+  /** Defaults to going back in the navigation stack. */
+  onBack?: () => void;
+  /** Controls at the top right, such as <EscapeButton>. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  backButton = 'back',
+  backLabel = 'Go back',
+  onBack,
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const hasBackButton = backButton !== 'none';
+  return (
+    <View style={[styles.header, !hasBackButton && styles.withoutBackButton]}>
+      {hasBackButton && (
+        <IconButton
+          icon={backButton === 'close' ? X : ChevronLeft}
+          label={backLabel}
+          variant="plain"
+          size="large"
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <View style={styles.titles}>
+        <AppText
+          variant={hasBackButton ? 'title' : 'display'}
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', height: 68, paddingRight: 12 },
+  withoutBackButton: { paddingLeft: 20 },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', gap: SPACING.sm, marginLeft: SPACING.xs },
+});
