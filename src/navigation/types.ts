@@ -1,3 +1,4 @@
+import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type RootStackParamList = {
@@ -17,6 +18,8 @@ export type RootStackParamList = {
   Settings: undefined;
   About: undefined;
 };
+
+export type RootNavigationRef = NavigationContainerRefWithCurrent<RootStackParamList>;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
