@@ -1,4 +1,5 @@
-import { NO_ARC, type CaveGraph } from './graph';
+import { NO_ARC } from './arcs';
+import type { CaveGraph } from './graph';
 import { computeExitCosts } from './planEscape';
 
 export interface MapFinding {

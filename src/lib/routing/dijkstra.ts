@@ -1,6 +1,7 @@
 import FlatQueue from 'flatqueue';
 
-import { NO_ARC, type CaveGraph } from './graph';
+import { ArcFlag, NO_ARC } from './arcs';
+import type { CaveGraph } from './graph';
 
 interface SearchTree {
   /** By node index: the cost from the nearest source, or Infinity if the node was not reached. */
@@ -11,38 +12,69 @@ interface SearchTree {
   targetIndex: number | null;
 }
 
-/** Runs Dijkstra's algorithm from all sources at once, and stops at the cheapest target. */
+/**
+ * Runs Dijkstra's algorithm from all sources at once, and stops at the cheapest target. A node
+ * with two passages offers no choice, so the search passes through it without queueing it.
+ */
 function searchGraph(
   graph: CaveGraph,
   sourceIndices: readonly number[],
   targetIndices: readonly number[],
   excludedFlags: number,
 ): SearchTree {
-  const { nodes, firstArcs, nextArcs, arcTargets, arcCosts, arcFlags } = graph;
+  const { nodes, degrees, firstArcs, nextArcs, arcTargets, arcCosts, arcFlags } = graph;
   const costs = new Float64Array(nodes.length).fill(Infinity);
   const parentArcs = new Int32Array(nodes.length).fill(NO_ARC);
-  const targets = new Set(targetIndices);
+  const isTarget = new Uint8Array(nodes.length);
   const queue = new FlatQueue<number>();
+  for (const targetIndex of targetIndices) {
+    isTarget[targetIndex] = 1;
+  }
   for (const sourceIndex of sourceIndices) {
     costs[sourceIndex] = 0;
     queue.push(sourceIndex, 0);
   }
 
   for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
-    if (targets.has(node)) {
+    if (isTarget[node]) {
       return { costs, parentArcs, targetIndex: node };
     }
-    for (let arc = firstArcs[node]; arc !== NO_ARC; arc = nextArcs[arc]) {
-      const neighbour = arcTargets[arc];
-      const cost = costs[node] + arcCosts[arc];
-      if (cost < costs[neighbour] && (arcFlags[arc] & excludedFlags) === 0) {
+    for (let branch = firstArcs[node]; branch !== NO_ARC; branch = nextArcs[branch]) {
+      let arc = branch;
+      let cost = costs[node];
+      while ((arcFlags[arc] & excludedFlags) === 0) {
+        const neighbour = arcTargets[arc];
+        cost += arcCosts[arc];
+        if (cost >= costs[neighbour]) {
+          break;
+        }
         costs[neighbour] = cost;
         parentArcs[neighbour] = arc;
-        queue.push(neighbour, cost);
+        if (degrees[neighbour] !== 2 || isTarget[neighbour]) {
+          queue.push(neighbour, cost);
+          break;
+        }
+        // Continue along the one arc that does not lead back.
+        const firstArc = firstArcs[neighbour];
+        arc = firstArc === (arc ^ 1) ? nextArcs[firstArc] : firstArc;
       }
     }
   }
   return { costs, parentArcs, targetIndex: null };
+}
+
+/** Returns a graph in which only the dead ends that hold no target have `entersDeadEnd`. */
+function openDeadEnds(graph: CaveGraph, targetIndices: readonly number[]): CaveGraph {
+  const { deadEndArcs, arcTargets } = graph;
+  const arcFlags = graph.arcFlags.slice();
+  for (const targetIndex of targetIndices) {
+    let arc = deadEndArcs[targetIndex];
+    while (arc !== NO_ARC && arcFlags[arc] & ArcFlag.entersDeadEnd) {
+      arcFlags[arc] &= ~ArcFlag.entersDeadEnd;
+      arc = deadEndArcs[arcTargets[arc ^ 1]];
+    }
+  }
+  return { ...graph, arcFlags };
 }
 
 /** Returns the arcs of the cheapest path to any target in order of travel, or null. */
@@ -53,10 +85,10 @@ export function findCheapestArcs(
   excludedFlags: number,
 ): number[] | null {
   const { parentArcs, targetIndex } = searchGraph(
-    graph,
+    openDeadEnds(graph, targetIndices),
     [sourceIndex],
     targetIndices,
-    excludedFlags,
+    excludedFlags | ArcFlag.entersDeadEnd,
   );
   if (targetIndex === null) {
     return null;

@@ -1,4 +1,5 @@
-import { ArcFlag, type CaveGraph } from './graph';
+import { ArcFlag } from './arcs';
+import type { CaveGraph } from './graph';
 import { computeExitCosts } from './planEscape';
 
 export type PassageEscape =

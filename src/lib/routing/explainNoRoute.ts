@@ -1,4 +1,5 @@
-import { ArcFlag, getExcludedFlags, type CaveGraph } from './graph';
+import { ArcFlag, getExcludedFlags } from './arcs';
+import type { CaveGraph } from './graph';
 import { findChainedPath } from './planRoute';
 import type { RouteOptions, RouteRequest } from './types';
 

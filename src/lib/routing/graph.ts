@@ -1,38 +1,17 @@
 import type { CaveNode, Passage } from '../cave/types';
+import { ArcFlag, NO_ARC, type Adjacency } from './arcs';
 import { computePassageCost } from './cost';
-import type { RouteOptions } from './types';
+import { findDeadEndArcs } from './deadEnds';
 
-/** Properties of an arc, as bits. A search skips the arcs that have any bit of its mask. */
-export const ArcFlag = {
-  impassable: 1,
-  alongOneWay: 2,
-  againstOneWay: 4,
-  highFloodRisk: 8,
-  squeeze: 16,
-} as const;
-
-/** Terminates an adjacency list. */
-export const NO_ARC = -1;
-
-/**
- * An immutable adjacency structure. Passage `i` has two arcs: `2 * i` runs from `fromNodeId` to
- * `toNodeId` and `2 * i + 1` runs back, so `arc ^ 1` is the opposite of `arc`. Arcs that cannot be
- * travelled are kept and flagged, which lets one graph serve every kind of search.
- */
-export interface CaveGraph {
+/** The immutable routing structure of one cave. */
+export interface CaveGraph extends Adjacency {
   nodes: readonly CaveNode[];
   passages: readonly Passage[];
   nodeIndexById: ReadonlyMap<string, number>;
   passageIndexById: ReadonlyMap<string, number>;
   exitIndices: readonly number[];
-  /** By node index: the head of the list of arcs that leave the node. */
-  firstArcs: Int32Array;
-  /** By arc: the next arc that leaves the same node. */
-  nextArcs: Int32Array;
-  /** By arc: the index of the node that the arc enters. */
-  arcTargets: Int32Array;
-  arcCosts: Float64Array;
-  arcFlags: Uint8Array;
+  /** By node index: the arc into the node if it lies in a dead end, or else `NO_ARC`. */
+  deadEndArcs: Int32Array;
 }
 
 function indexPositionsById(records: readonly { id: string }[]): Map<string, number> {
@@ -72,6 +51,7 @@ export function buildCaveGraph(
 ): CaveGraph {
   const nodeIndexById = indexPositionsById(nodes);
   const arcCount = 2 * passages.length;
+  const degrees = new Int32Array(nodes.length);
   const firstArcs = new Int32Array(nodes.length).fill(NO_ARC);
   const nextArcs = new Int32Array(arcCount);
   const arcTargets = new Int32Array(arcCount);
@@ -79,6 +59,7 @@ export function buildCaveGraph(
   const arcFlags = new Uint8Array(arcCount).fill(ArcFlag.impassable);
 
   function addArc(arc: number, source: number, target: number, cost: number, flags: number): void {
+    degrees[source]++;
     nextArcs[arc] = firstArcs[source];
     firstArcs[source] = arc;
     arcTargets[arc] = target;
@@ -104,17 +85,22 @@ export function buildCaveGraph(
     }
   });
 
+  const adjacency = { degrees, firstArcs, nextArcs, arcTargets, arcCosts, arcFlags };
+  const deadEndArcs = findDeadEndArcs(adjacency);
+  for (const arc of deadEndArcs) {
+    if (arc !== NO_ARC) {
+      arcFlags[arc] |= ArcFlag.entersDeadEnd;
+    }
+  }
+
   return {
+    ...adjacency,
     nodes,
     passages,
     nodeIndexById,
     passageIndexById: indexPositionsById(passages),
     exitIndices: findNodeIndices(nodes, node => node.type === 'exit'),
-    firstArcs,
-    nextArcs,
-    arcTargets,
-    arcCosts,
-    arcFlags,
+    deadEndArcs,
   };
 }
 
@@ -132,19 +118,4 @@ export function blockPassages(graph: CaveGraph, passageIds: readonly string[]): 
     }
   }
   return { ...graph, arcFlags };
-}
-
-/** Returns the mask of the arcs that a caver with `options` never travels. */
-export function getExcludedFlags(options: RouteOptions): number {
-  return (
-    ArcFlag.impassable |
-    ArcFlag.againstOneWay |
-    (options.avoidHighFlood ? ArcFlag.highFloodRisk : 0) |
-    (options.avoidSqueeze ? ArcFlag.squeeze : 0)
-  );
-}
-
-/** Converts a mask for a search that starts at the destination and runs against travel. */
-export function reverseExcludedFlags(excludedFlags: number): number {
-  return (excludedFlags & ~ArcFlag.againstOneWay) | ArcFlag.alongOneWay;
 }

@@ -1,12 +1,7 @@
+import { getExcludedFlags, reverseExcludedFlags } from './arcs';
 import { buildPath } from './buildPath';
 import { computeCostsFromSources, findCheapestArcs } from './dijkstra';
-import {
-  blockPassages,
-  findNodeIndices,
-  getExcludedFlags,
-  reverseExcludedFlags,
-  type CaveGraph,
-} from './graph';
+import { blockPassages, findNodeIndices, type CaveGraph } from './graph';
 import type { EscapePath, EscapePlan } from './types';
 
 function getEscapeExcludedFlags(avoidHighFlood: boolean): number {

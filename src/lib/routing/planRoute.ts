@@ -1,6 +1,7 @@
+import { getExcludedFlags } from './arcs';
 import { buildPath } from './buildPath';
 import { findCheapestArcs } from './dijkstra';
-import { blockPassages, getExcludedFlags, type CaveGraph } from './graph';
+import { blockPassages, type CaveGraph } from './graph';
 import type { RoutePath, RouteRequest, RouteStops } from './types';
 
 /** Chains the cheapest legs between consecutive stops; null if a leg or a stop does not exist. */

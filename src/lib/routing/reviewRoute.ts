@@ -1,5 +1,6 @@
+import { getExcludedFlags, reverseExcludedFlags } from './arcs';
 import { computeCostsFromSources } from './dijkstra';
-import { getExcludedFlags, reverseExcludedFlags, type CaveGraph } from './graph';
+import type { CaveGraph } from './graph';
 import { computeExitCosts } from './planEscape';
 import { planRoute } from './planRoute';
 import type { RouteOptions, RoutePath } from './types';

@@ -1,6 +1,7 @@
 import type { CaveMap, Route } from '../cave/types';
+import { ArcFlag, getExcludedFlags } from './arcs';
 import { buildPath } from './buildPath';
-import { ArcFlag, buildCaveGraph, getExcludedFlags, type CaveGraph } from './graph';
+import { buildCaveGraph, type CaveGraph } from './graph';
 import type { RoutePath } from './types';
 
 export type BrokenReason =
