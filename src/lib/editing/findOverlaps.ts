@@ -154,7 +154,7 @@ function groupConsecutive(overlaps: Overlap[]): Overlap[][] {
 }
 
 /**
- * Returns the parts of `line` that run along other passages, in order. A crossing is not an overlap.
+ * Returns the parts of `line` that run along older passages, in order. A crossing is not an overlap.
  * `tolerancePx` is the greatest distance between two lines that trace the same passage.
  */
 export function findOverlaps(caveMap: CaveMap, line: Passage, tolerancePx: number): Overlap[] {
@@ -165,9 +165,11 @@ export function findOverlaps(caveMap: CaveMap, line: Passage, tolerancePx: numbe
     { x: minX - tolerancePx, y: minY - tolerancePx },
     { x: maxX + tolerancePx, y: maxY + tolerancePx },
   ]);
-  const candidates = caveMap.passages.flatMap(passage => {
+  // A newer passage can still be a straight line that waits for the tracer.
+  const olderPassages = caveMap.passages.slice(0, caveMap.passages.indexOf(line));
+  const candidates = olderPassages.flatMap(passage => {
     const points = getPassagePoints(passage, nodesById);
-    return passage.id !== line.id && intersectsBounds(computeBounds(points), searchBounds)
+    return intersectsBounds(computeBounds(points), searchBounds)
       ? findPassageOverlaps(samples, passage, points, tolerancePx)
       : [];
   });

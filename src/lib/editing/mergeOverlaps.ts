@@ -1,6 +1,5 @@
 import { measureDistancePx, projectOntoPolyline } from '../cave/geometry';
 import type { CaveMap, Point } from '../cave/types';
-import { createId } from '../createId';
 import { findOverlaps, type OverlapEnd } from './findOverlaps';
 import { addPassages, deletePassages, type PassageDraft } from './passages';
 import { getPolyline, getRecord } from './records';
@@ -24,7 +23,7 @@ function getNearestPassageId(caveMap: CaveMap, passageIds: string[], point: Poin
 }
 
 /**
- * Replaces a newly drawn passage with those of its parts that do not run along existing passages.
+ * Replaces a newly drawn passage with those of its parts that do not run along older passages.
  * Each part branches from a junction on the existing passage. Returns `caveMap` itself if the
  * passage runs along none. The passage must not have an overridden length or be on a route.
  * @throws CapacityError
@@ -40,6 +39,13 @@ export function mergeOverlaps(caveMap: CaveMap, passageId: string, tolerancePx: 
   const branches: PassageDraft[] = [];
   let merged = deletePassages(caveMap, [passageId]);
   let branchStart = { nodeId: line.fromNodeId, offsetPx: 0 };
+  let idCount = 0;
+
+  // Deterministic, so that merging the same line in each undo state creates the same records.
+  function deriveId(): string {
+    idCount += 1;
+    return `${passageId}-${idCount}`;
+  }
 
   function ensureNode({ nodeId, point }: OverlapEnd): string {
     if (nodeId !== null) {
@@ -47,7 +53,7 @@ export function mergeOverlaps(caveMap: CaveMap, passageId: string, tolerancePx: 
     }
     // An earlier split may have moved `point` to another part of the overlapped passage.
     const partId = getNearestPassageId(merged, overlappedIds, point);
-    const ids = { newNodeId: createId(), newPassageId: createId() };
+    const ids = { newNodeId: deriveId(), newPassageId: deriveId() };
     merged = splitPassage(merged, { passageId: partId, point, ...ids });
     overlappedIds.push(ids.newPassageId);
     return ids.newNodeId;
@@ -57,7 +63,7 @@ export function mergeOverlaps(caveMap: CaveMap, passageId: string, tolerancePx: 
     if (toNodeId !== branchStart.nodeId) {
       const bendPoints = getVerticesBetween(points, branchStart.offsetPx, endPx);
       const fromNodeId = branchStart.nodeId;
-      branches.push({ ...line, id: createId(), fromNodeId, toNodeId, bendPoints });
+      branches.push({ ...line, id: deriveId(), fromNodeId, toNodeId, bendPoints });
     }
   }
 
