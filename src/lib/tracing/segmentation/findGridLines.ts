@@ -1,0 +1,117 @@
+import type { Point } from '../../cave/types';
+import type { Grid } from '../raster/grid';
+import { forEachChunk, type Task } from '../task';
+
+const BLOCK_PX = 32;
+/** Standard deviations, across and along, of the pixels of a block that holds one straight line. */
+const MAX_SEGMENT_THICKNESS_PX = 1.3;
+const MIN_SEGMENT_SPREAD_PX = 6;
+const MAX_ANGLE_ERROR_RAD = 0.05;
+const MAX_OFFSET_PX = 1.5;
+const MAX_SEGMENT_GAP_PX = 10 * BLOCK_PX;
+/** A line needs segments along this fraction of the image's shorter edge. */
+const MIN_LINE_COVERAGE = 0.25;
+/** Fewer long straight lines than this are more likely the walls of a mine level than a grid. */
+const MIN_GRID_LINE_COUNT = 5;
+
+/** Count, Σx, Σy, Σx², Σxy and Σy² of a set of pixels. */
+type Moments = number[];
+
+export interface Line {
+  centre: Point;
+  /** A unit vector. */
+  direction: Point;
+}
+
+interface FittedLine extends Line {
+  moments: Moments;
+  spreadPx: number;
+  thicknessPx: number;
+}
+
+/** Fits a line by total least squares. */
+function fitLine(moments: Moments): FittedLine {
+  const [count, sumX, sumY, sumXx, sumXy, sumYy] = moments;
+  const centre = { x: sumX / count, y: sumY / count };
+  const varianceX = sumXx / count - centre.x ** 2;
+  const varianceY = sumYy / count - centre.y ** 2;
+  const covariance = sumXy / count - centre.x * centre.y;
+  const angleRad = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
+  const anisotropy = Math.hypot(2 * covariance, varianceX - varianceY);
+  return {
+    moments,
+    centre,
+    direction: { x: Math.cos(angleRad), y: Math.sin(angleRad) },
+    spreadPx: Math.sqrt((varianceX + varianceY + anisotropy) / 2),
+    thicknessPx: Math.sqrt(Math.max(0, varianceX + varianceY - anisotropy) / 2),
+  };
+}
+
+/** Returns a fitted line for each block that holds one thin straight stroke and nothing else. */
+function* findSegments({ width }: Grid, pixels: Int32Array): Task<FittedLine[]> {
+  const momentsByBlock = new Map<number, Moments>();
+  yield* forEachChunk(pixels, chunk => {
+    for (let position = 0; position < chunk.length; position++) {
+      const x = chunk[position] % width;
+      const y = (chunk[position] - x) / width;
+      const block = (y - (y % BLOCK_PX)) * width + x - (x % BLOCK_PX);
+      let moments = momentsByBlock.get(block);
+      if (!moments) {
+        moments = [0, 0, 0, 0, 0, 0];
+        momentsByBlock.set(block, moments);
+      }
+      moments[0]++;
+      moments[1] += x;
+      moments[2] += y;
+      moments[3] += x * x;
+      moments[4] += x * y;
+      moments[5] += y * y;
+    }
+  });
+  return Array.from(momentsByBlock.values())
+    .filter(([count]) => count >= BLOCK_PX / 2)
+    .map(fitLine)
+    .filter(
+      ({ spreadPx, thicknessPx }) =>
+        thicknessPx <= MAX_SEGMENT_THICKNESS_PX && spreadPx >= MIN_SEGMENT_SPREAD_PX,
+    );
+}
+
+function continuesLine(line: FittedLine, segment: FittedLine): boolean {
+  const { x, y } = line.direction;
+  if (Math.abs(x * segment.direction.y - y * segment.direction.x) > MAX_ANGLE_ERROR_RAD) {
+    return false;
+  }
+  const dx = segment.centre.x - line.centre.x;
+  const dy = segment.centre.y - line.centre.y;
+  const alongPx = Math.abs(x * dx + y * dy);
+  // The direction of a short line is uncertain, so the tolerance grows with the extrapolation.
+  const tolerancePx = MAX_OFFSET_PX + (0.2 * alongPx) / line.spreadPx;
+  return (
+    alongPx <= 2 * line.spreadPx + MAX_SEGMENT_GAP_PX && Math.abs(x * dy - y * dx) <= tolerancePx
+  );
+}
+
+/** Finds the long straight lines of a map grid, at any rotation, among the shaded `pixels`. */
+export function* findGridLines(grid: Grid, pixels: Int32Array): Task<Line[]> {
+  const unassigned = new Set(yield* findSegments(grid, pixels));
+  const minSegmentCount = (MIN_LINE_COVERAGE * Math.min(grid.width, grid.height)) / BLOCK_PX;
+  const lines: Line[] = [];
+  for (const first of unassigned) {
+    unassigned.delete(first);
+    let line = first;
+    const members: FittedLine[] = [];
+    unassigned.forEach(segment => {
+      if (continuesLine(line, segment)) {
+        line = fitLine(line.moments.map((sum, index) => sum + segment.moments[index]));
+        members.push(segment);
+      }
+    });
+    if (members.length >= minSegmentCount && line.thicknessPx <= MAX_SEGMENT_THICKNESS_PX) {
+      lines.push(line);
+      members.forEach(segment => unassigned.delete(segment));
+    }
+    yield;
+  }
+  return lines.length >= MIN_GRID_LINE_COUNT ? lines : [];
+}
