@@ -5,15 +5,16 @@ import type { SaveStatus } from './types';
 export const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** Writes the current in-memory state of one record, so repeating it is always safe. */
+/** Must be idempotent, because a retry can repeat it. */
 type Write = () => Promise<void>;
 
 /** Runs writes one at a time, coalesces those of one record, and retries those that fail. */
 export class WriteQueue {
   readonly status = new Observable<SaveStatus>('saved');
 
-  private readonly waitingWrites = new Map<string, Write>();
-  private readonly failures = new Map<string, { write: Write; error: unknown }>();
+  private readonly latestWrites = new Map<string, Write>();
+  private readonly waitingIds = new Set<string>();
+  private readonly errorsById = new Map<string, unknown>();
   private lastTask: Promise<unknown> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -29,25 +30,19 @@ export class WriteQueue {
 
   /** Replaces any write for `recordId` that has not started. */
   scheduleWrite(recordId: string, write: Write): void {
-    const isScheduled = this.waitingWrites.has(recordId);
-    this.waitingWrites.set(recordId, write);
-    if (!isScheduled) {
-      this.runTask(() => this.runWrite(recordId));
-    }
-    this.publishStatus();
+    this.latestWrites.set(recordId, write);
+    this.enqueueRecord(recordId);
   }
 
   cancelWrite(recordId: string): void {
-    this.waitingWrites.delete(recordId);
-    this.failures.delete(recordId);
+    this.latestWrites.delete(recordId);
+    this.errorsById.delete(recordId);
     this.publishStatus();
   }
 
   readonly retryWrites = (): void => {
-    for (const [recordId, { write }] of this.failures) {
-      if (!this.waitingWrites.has(recordId)) {
-        this.scheduleWrite(recordId, write);
-      }
+    for (const recordId of this.errorsById.keys()) {
+      this.enqueueRecord(recordId);
     }
   };
 
@@ -62,18 +57,22 @@ export class WriteQueue {
     this.updateRetryTimer();
   }
 
-  private async runWrite(recordId: string): Promise<void> {
-    const write = this.waitingWrites.get(recordId);
-    if (!write) {
-      return;
+  private enqueueRecord(recordId: string): void {
+    if (!this.waitingIds.has(recordId)) {
+      this.waitingIds.add(recordId);
+      this.runTask(() => this.runWrite(recordId));
+      this.publishStatus();
     }
-    this.waitingWrites.delete(recordId);
+  }
+
+  private async runWrite(recordId: string): Promise<void> {
+    this.waitingIds.delete(recordId);
     this.isWriting = true;
     try {
-      await write();
-      this.failures.delete(recordId);
+      await this.latestWrites.get(recordId)?.();
+      this.errorsById.delete(recordId);
     } catch (error) {
-      this.failures.set(recordId, { write, error });
+      this.errorsById.set(recordId, error);
     }
     this.isWriting = false;
     this.publishStatus();
@@ -81,17 +80,17 @@ export class WriteQueue {
   }
 
   private publishStatus(): void {
-    const failures = [...this.failures.values()];
-    if (failures.length > 0) {
-      const isDiskFull = failures.some(({ error }) => hasErrorCode(error, 'diskFull'));
+    const errors = [...this.errorsById.values()];
+    if (errors.length > 0) {
+      const isDiskFull = errors.some(error => hasErrorCode(error, 'diskFull'));
       this.status.setValue(isDiskFull ? 'diskFull' : 'failed');
     } else {
-      this.status.setValue(this.isWriting || this.waitingWrites.size > 0 ? 'saving' : 'saved');
+      this.status.setValue(this.isWriting || this.waitingIds.size > 0 ? 'saving' : 'saved');
     }
   }
 
   private updateRetryTimer(): void {
-    if (this.failures.size === 0 || !this.isAutoRetryEnabled) {
+    if (this.errorsById.size === 0 || !this.isAutoRetryEnabled) {
       clearTimeout(this.retryTimer);
       this.retryTimer = undefined;
       this.retryDelayMs = INITIAL_RETRY_DELAY_MS;
