@@ -9,7 +9,6 @@ export interface TimedTap extends Point {
 }
 
 export function isDoubleTap(previous: TimedTap | null, tap: TimedTap): boolean {
-  'worklet';
   return (
     previous !== null &&
     tap.timestampMs - previous.timestampMs < DOUBLE_TAP_INTERVAL_MS &&
