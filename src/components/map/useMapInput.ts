@@ -1,0 +1,50 @@
+import { useEffect, useRef } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { isDoubleTap, type TimedTap } from '../../lib/map/doubleTap';
+import { resolveTap, type HitTestContent } from '../../lib/map/hitTest';
+import type { CaveMapViewProps } from './types';
+import { useEventQueue } from './useEventQueue';
+import type { DragState, MapInputEvent } from './useMapGesture';
+import type { MapTransformControls } from './useMapTransform';
+
+export const ZOOM_STEP_FACTOR = 2.5;
+
+interface MapInput {
+  onInput(event: MapInputEvent): void;
+  dragState: SharedValue<DragState | null>;
+}
+
+/** Turns the taps and drags that the gestures report into calls of the map's callbacks. */
+export function useMapInput(
+  { onTap, onDragEnd, isDoubleTapZoomEnabled = true }: CaveMapViewProps,
+  content: HitTestContent,
+  { zoomBy, stopFitting }: MapTransformControls,
+): MapInput {
+  const dragState = useSharedValue<DragState | null>(null);
+  const previousTap = useRef<TimedTap | null>(null);
+
+  const { enqueueEvent, isEmpty } = useEventQueue<MapInputEvent>(event => {
+    // The map must not move under a finger that is working on it, even if a panel resizes.
+    stopFitting();
+    if (event.kind === 'dragEnd') {
+      onDragEnd?.(event.target, event.point);
+    } else if (isDoubleTapZoomEnabled && isDoubleTap(previousTap.current, event.tap)) {
+      // Recognised here, because a double-tap gesture would delay every single tap.
+      previousTap.current = null;
+      zoomBy(ZOOM_STEP_FACTOR, event.tap);
+    } else {
+      previousTap.current = event.tap;
+      onTap?.(resolveTap(event.tap, event.transform, content));
+    }
+  });
+
+  // The preview of a drag stays until the commit that draws its result.
+  useEffect(() => {
+    if (isEmpty) {
+      dragState.set(null);
+    }
+  }, [isEmpty, dragState]);
+
+  return { onInput: enqueueEvent, dragState };
+}
