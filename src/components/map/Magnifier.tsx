@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     height: DIAMETER_DP,
     borderRadius: RADIUS_DP,
     overflow: 'hidden',
+    pointerEvents: 'none',
     backgroundColor: MAP_COLORS.margin,
   },
   horizontalHair: {

@@ -14,7 +14,12 @@ interface MovingSurveyProps {
 }
 
 /** A white sheet of the survey's size that follows `transform` on the UI thread. */
-export function MovingSurvey({ layout, transform, children, testID }: MovingSurveyProps): ReactElement {
+export function MovingSurvey({
+  layout,
+  transform,
+  children,
+  testID,
+}: MovingSurveyProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => ({
     transform: getSurveyTransform(layout, transform.get()),
   }));

@@ -8,7 +8,7 @@ interface SurveyImageProps {
   /** Relative to the documents directory. */
   imageUri: string;
   layout: SurveyLayout;
-  onError?: () => void;
+  onError?: (imageUri: string) => void;
 }
 
 export const SurveyImage = memo(function FullResolutionImage({
@@ -26,7 +26,7 @@ export const SurveyImage = memo(function FullResolutionImage({
       resizeMode="stretch"
       fadeDuration={0}
       accessibilityIgnoresInvertColors
-      onError={onError}
+      onError={() => onError?.(imageUri)}
     />
   );
 });

@@ -11,6 +11,7 @@ import type {
   MapTap,
   PassageAppearance,
 } from '../../lib/map/types';
+import type { ControlSize } from '../../styles/theme';
 
 /** What a map draws. Memoise arrays and maps: a new identity redraws their layer. */
 export interface MapContent {
@@ -40,12 +41,14 @@ export interface CaveMapViewProps extends MapContent {
   insets?: Partial<Insets>;
   /** What the map shows first and what Fit returns to. Defaults to the nodes, or else the image. */
   fitPoints?: readonly Point[];
-  /** Replaces the legend's passage types and flood risks. Use it with `passageAppearances`. */
+  /** A key to `passageAppearances` or `lines`. It stays open, in place of the standard legend. */
   legend?: { title: string; entries: readonly LegendEntry[] };
   /** <MapButton>s for the top left corner. */
   leftControls?: ReactNode;
   /** <MapButton>s for the top right corner, above Fit. */
   rightControls?: ReactNode;
+  /** The size of every <MapButton>. Navigate and Escape use `large`. */
+  controlSize?: ControlSize;
   /** Called at once for every tap. */
   onTap?: (tap: MapTap) => void;
   /**
@@ -57,6 +60,8 @@ export interface CaveMapViewProps extends MapContent {
   draggableNodeIds?: readonly string[];
   /** The passage whose bends get drag handles. */
   draggablePassageId?: string;
+  /** Shows the survey enlarged beside the finger during a drag. */
+  hasMagnifier?: boolean;
   /** Called once, on release, with `point` clamped to the image. The map draws the drag itself. */
   onDragEnd?: (target: DragTarget, point: Point) => void;
 }
@@ -71,7 +76,8 @@ export interface MapOverlayProps extends MapContent {
 }
 
 export interface StationPickerSheetProps {
-  isVisible: boolean;
+  /** Defaults to true. */
+  isVisible?: boolean;
   title: string;
   nodes: CaveMap['nodes'];
   selectedNodeId?: string;

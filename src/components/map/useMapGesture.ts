@@ -26,8 +26,10 @@ export interface DragState {
   point: Point;
 }
 
-interface MapGestureOptions
-  extends Pick<MapTransformControls, 'liveTransform' | 'limits' | 'keepTransform'> {
+interface MapGestureOptions extends Pick<
+  MapTransformControls,
+  'liveTransform' | 'limits' | 'keepTransform'
+> {
   /** Prefixes the test id of each gesture. */
   mapId: string;
   handles: readonly DragHandle[];

@@ -36,7 +36,10 @@ function parseDegrees(text: string): ParsedNumber {
 /** Parses a whole number of degrees from 0 to 359. */
 export function parseNorthOffset(text: string): ParsedNumber {
   const parsed = parseDegrees(text);
-  if ('value' in parsed && !(Number.isInteger(parsed.value) && parsed.value === wrapDegrees(parsed.value))) {
+  if (
+    'value' in parsed &&
+    !(Number.isInteger(parsed.value) && parsed.value === wrapDegrees(parsed.value))
+  ) {
     return { error: 'Use a whole number from 0 to 359.' };
   }
   return parsed;
@@ -46,7 +49,10 @@ export function parseNorthOffset(text: string): ParsedNumber {
  * Parses a declination, east positive. Empty text is 0. A sign, or a trailing E or W, takes
  * precedence over `defaultDirection`.
  */
-export function parseDeclination(text: string, defaultDirection: DeclinationDirection): ParsedNumber {
+export function parseDeclination(
+  text: string,
+  defaultDirection: DeclinationDirection,
+): ParsedNumber {
   if (text.trim() === '') {
     return { value: 0 };
   }

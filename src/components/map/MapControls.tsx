@@ -1,0 +1,104 @@
+import List from 'lucide-react-native/icons/list';
+import Maximize from 'lucide-react-native/icons/maximize';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import type { Bounds, Insets } from '../../lib/map/types';
+import { SPACING } from '../../styles/theme';
+import { MapButton, MapControlSizeContext } from './MapButton';
+import { CustomLegend, StandardLegend } from './MapLegend';
+import type { CaveMapViewProps } from './types';
+
+const CONTROL_MARGIN_DP = 10;
+
+interface MapControlsProps extends Pick<
+  CaveMapViewProps,
+  'leftControls' | 'rightControls' | 'legend' | 'controlSize'
+> {
+  insets: Insets;
+  hasStandardLegend: boolean;
+  /** The north arrow and the scale bar. */
+  scale: ReactNode;
+  notice: ReactNode;
+  onFit: () => void;
+  /** Reports the area that a group of controls covers, in dp from the map's top left corner. */
+  onGroupLayout: (groupName: string, bounds: Bounds) => void;
+}
+
+/** Everything that floats over the map. Touches between the controls reach the map. */
+export function MapControls({
+  leftControls,
+  rightControls,
+  legend,
+  controlSize = 'regular',
+  insets,
+  hasStandardLegend,
+  scale,
+  notice,
+  onFit,
+  onGroupLayout,
+}: MapControlsProps): ReactElement {
+  const [isLegendOpen, setIsLegendOpen] = useState(false);
+
+  function reportLayout(groupName: string): (event: LayoutChangeEvent) => void {
+    return ({ nativeEvent: { layout } }) => {
+      const minX = insets.left + CONTROL_MARGIN_DP + layout.x;
+      const minY = insets.top + CONTROL_MARGIN_DP + layout.y;
+      onGroupLayout(groupName, {
+        minX,
+        minY,
+        maxX: minX + layout.width,
+        maxY: minY + layout.height,
+      });
+    };
+  }
+
+  return (
+    <MapControlSizeContext value={controlSize}>
+      <View style={[styles.area, insets]}>
+        <View style={[styles.column, styles.left]} onLayout={reportLayout('left')}>
+          {leftControls}
+        </View>
+        <View style={styles.notice}>{notice}</View>
+        <View style={styles.bottom} onLayout={reportLayout('bottom')}>
+          {scale}
+          {legend && <CustomLegend {...legend} />}
+        </View>
+        <View style={[styles.column, styles.right]} onLayout={reportLayout('right')}>
+          {rightControls}
+          <MapButton icon={Maximize} label="Fit map to screen" onPress={onFit} />
+          {hasStandardLegend && !legend && (
+            <MapButton icon={List} label="Show legend" onPress={() => setIsLegendOpen(true)} />
+          )}
+        </View>
+        {isLegendOpen && !legend && (
+          <StandardLegend controlSize={controlSize} onClose={() => setIsLegendOpen(false)} />
+        )}
+      </View>
+    </MapControlSizeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', margin: CONTROL_MARGIN_DP, pointerEvents: 'box-none' },
+  // On a short map a column wraps inwards.
+  column: {
+    position: 'absolute',
+    top: 0,
+    maxHeight: '100%',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  left: { left: 0, flexWrap: 'wrap' },
+  right: { right: 0, flexWrap: 'wrap-reverse' },
+  notice: { marginHorizontal: 60, pointerEvents: 'none' },
+  bottom: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    maxWidth: '100%',
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    pointerEvents: 'none',
+  },
+});

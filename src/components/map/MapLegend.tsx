@@ -1,0 +1,119 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { useBackButton } from '../../hooks/useBackButton';
+import { NODE_TYPE_NAMES, PASSAGE_TYPE_NAMES } from '../../lib/cave/names';
+import { NODE_TYPES, PASSAGE_TYPES } from '../../lib/cave/types';
+import type { LegendEntry } from '../../lib/map/types';
+import { FLOATING_SHADOW, RADII, SPACING, type ControlSize } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { paintLine } from './layers';
+import { NodeSymbol } from './NodeSymbol';
+import { getAppearancePaints } from './paints';
+import { PassageSwatch } from './PassageSwatch';
+import { LINE_SWATCH_DATA, LINE_SWATCH_SIZE, Swatch } from './Swatch';
+import { useMapStyle } from './useMapStyle';
+
+const STANDARD_ENTRIES: { label: string; symbol: ReactNode }[] = [
+  ...PASSAGE_TYPES.map(type => ({
+    label: PASSAGE_TYPE_NAMES[type],
+    symbol: <PassageSwatch type={type} />,
+  })),
+  { label: 'One-way', symbol: <PassageSwatch type="walk" isOneWay /> },
+  { label: 'Low flood risk', symbol: <PassageSwatch type="walk" floodRisk="low" /> },
+  { label: 'High flood risk', symbol: <PassageSwatch type="walk" floodRisk="high" /> },
+  { label: 'Impassable', symbol: <PassageSwatch type="walk" isImpassable /> },
+  { label: 'Refuge', symbol: <NodeSymbol type="junction" isRefuge /> },
+  ...NODE_TYPES.map(type => ({ label: NODE_TYPE_NAMES[type], symbol: <NodeSymbol type={type} /> })),
+];
+
+interface StandardLegendProps {
+  controlSize: ControlSize;
+  onClose: () => void;
+}
+
+export function StandardLegend({ controlSize, onClose }: StandardLegendProps): ReactElement {
+  const styles = useStyles();
+  useBackButton(onClose);
+  return (
+    <View style={[styles.card, styles.standardCard]}>
+      <View style={styles.titleRow}>
+        <AppText variant="heading" role="heading">
+          Legend
+        </AppText>
+        <IconButton
+          icon={X}
+          label="Close legend"
+          variant="plain"
+          size={controlSize}
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.grid}>
+        {STANDARD_ENTRIES.map(({ label, symbol }) => (
+          <View key={label} style={[styles.entry, styles.gridEntry]}>
+            <View style={styles.symbol}>{symbol}</View>
+            <AppText variant="caption" style={styles.label}>
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+interface CustomLegendProps {
+  title: string;
+  entries: readonly LegendEntry[];
+}
+
+export function CustomLegend({ title, entries }: CustomLegendProps): ReactElement {
+  const styles = useStyles();
+  const mapStyle = useMapStyle();
+  return (
+    <View style={[styles.card, styles.customCard]}>
+      <AppText variant="captionBold">{title}</AppText>
+      <View style={styles.flow}>
+        {entries.map(entry => (
+          <View key={entry.label} style={styles.entry}>
+            <Swatch
+              size={LINE_SWATCH_SIZE}
+              paths={paintLine('swatch', LINE_SWATCH_DATA, getAppearancePaints(entry, mapStyle))}
+            />
+            <AppText variant="caption" style={styles.label}>
+              {entry.label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, borderWidth }) => ({
+  card: {
+    borderRadius: RADII.card,
+    borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  standardCard: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
+  customCard: { gap: SPACING.xs, paddingHorizontal: 12, paddingVertical: SPACING.sm },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: 12,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: 12, paddingBottom: SPACING.sm },
+  flow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: SPACING.xs },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  gridEntry: { width: '50%', minHeight: 26 },
+  symbol: { width: LINE_SWATCH_SIZE.width, alignItems: 'center' },
+  label: { flexShrink: 1 },
+}));
