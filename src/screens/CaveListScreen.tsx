@@ -3,6 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { UnreadableDataNotices } from '../components/cave/UnreadableDataNotices';
 import { CaveActionSheet, getEntryCaveId } from '../components/caveList/CaveActionSheet';
 import { CaveCard } from '../components/caveList/CaveCard';
 import { EmptyCaveList } from '../components/caveList/EmptyCaveList';
@@ -63,6 +64,7 @@ export function CaveListScreen({ navigation }: ScreenProps<'CaveList'>): ReactEl
         </>
       }
     >
+      <UnreadableDataNotices />
       {caves.length === 0 ? (
         <EmptyCaveList onImport={openImport} />
       ) : (

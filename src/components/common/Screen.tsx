@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { SaveFailureBanner } from '../cave/SaveFailureBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -22,6 +23,7 @@ export function Screen({ children, ...headerProps }: ScreenProps): ReactElement 
       {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       <View style={{ paddingTop: insets.top }}>
         <ScreenHeader {...headerProps} />
+        <SaveFailureBanner />
       </View>
       <View style={styles.body}>{children}</View>
     </KeyboardAvoidingView>
