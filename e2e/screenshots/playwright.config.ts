@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from '../support/baseConfig';
+import type { PreviewOptions } from '../support/fixtures';
+
+const APPEARANCES: Record<string, PreviewOptions['defaultSettings']> = {
+  light: { theme: 'light' },
+  dark: { theme: 'dark' },
+  contrast: { theme: 'dark', highContrast: true },
+};
+
+const VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 430, height: 932 },
+];
+
+export default defineConfig<PreviewOptions>({
+  ...baseConfig,
+  projects: Object.entries(APPEARANCES).flatMap(([appearance, defaultSettings]) =>
+    VIEWPORTS.map(viewport => ({
+      name: `${appearance}-${viewport.width}`,
+      use: { viewport, deviceScaleFactor: 2, defaultSettings },
+    })),
+  ),
+});
