@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -21,14 +21,8 @@ async function findMap(): Promise<Element> {
   return maps[maps.length - 1];
 }
 
-function queryInMap(map: Element, testId: string): Element | undefined {
-  return screen.queryAllByTestId(testId, HIDDEN).find(element => {
-    let ancestor: Element | null = element;
-    while (ancestor && ancestor !== map) {
-      ancestor = ancestor.parent;
-    }
-    return ancestor === map;
-  });
+function queryInMap(map: Element, testId: string): Element | null {
+  return within(map).queryByTestId(testId, HIDDEN);
 }
 
 /** Gives the map a size, as the platform does. Without one it draws nothing. */
@@ -62,7 +56,17 @@ export async function getMapTransform(): Promise<MapTransform> {
   });
 }
 
+/** Calls `fireEvents`, then runs what gesture-handler and worklets defer with queueMicrotask. */
+async function actAndFlush(fireEvents?: () => void): Promise<void> {
+  await act(async () => {
+    fireEvents?.();
+    const hasFakeTimers = 'clock' in setTimeout;
+    await (hasFakeTimers ? jest.advanceTimersByTime(0) : new Promise(setImmediate));
+  });
+}
+
 async function getMapGesture(name: 'tap' | 'pan' | 'pinch') {
+  await actAndFlush();
   return getByGestureTestId(`${(await findMap()).props.nativeID}-${name}`);
 }
 
@@ -74,7 +78,7 @@ export async function tapMapQuickly(imagePoints: Point[]): Promise<void> {
   const transform = await getMapTransform();
   const gesture = await getMapGesture('tap');
   tapTimestampMs += DOUBLE_TAP_INTERVAL_MS;
-  await act(async () => {
+  await actAndFlush(() => {
     const readClock = Date.now;
     Date.now = () => tapTimestampMs;
     for (const point of imagePoints) {
@@ -101,7 +105,7 @@ export async function dragOnMap(from: Point, to: Point): Promise<void> {
   const end = projectPoint(to, transform);
   const atStart = { ...start, translationX: 0, translationY: 0 };
   const atEnd = { ...end, translationX: end.x - start.x, translationY: end.y - start.y };
-  await act(async () => {
+  await actAndFlush(() => {
     fireGestureHandler(gesture, [
       { ...atStart, state: State.BEGAN },
       { ...atStart, state: State.ACTIVE },
@@ -115,7 +119,7 @@ export async function dragOnMap(from: Point, to: Point): Promise<void> {
 export async function pinchMap(imagePoint: Point, factor: number): Promise<void> {
   const { x: focalX, y: focalY } = projectPoint(imagePoint, await getMapTransform());
   const gesture = await getMapGesture('pinch');
-  await act(async () => {
+  await actAndFlush(() => {
     fireGestureHandler(gesture, [
       { focalX, focalY, scale: 1, state: State.BEGAN },
       { focalX, focalY, scale: 1, state: State.ACTIVE },
