@@ -7,8 +7,7 @@ import { parseNumber, type ParsedNumber } from '../units';
 export const MIN_CALIBRATION_SPAN_PX = 20;
 const MAX_DECLINATION_DEG = 90;
 
-export const DECLINATION_DIRECTIONS = ['east', 'west'] as const;
-export type DeclinationDirection = (typeof DECLINATION_DIRECTIONS)[number];
+export type DeclinationDirection = 'east' | 'west';
 
 /** Rounds to a tenth of a pixel, which is finer than a finger and free of floating-point noise. */
 export function roundCalibrationPoint({ x, y }: Point): Point {
