@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { MAX_FONT_SCALE } from '../../src/styles/theme';
 import { baseConfig } from '../support/baseConfig';
 import type { PreviewOptions } from '../support/fixtures';
 
@@ -15,10 +16,17 @@ const VIEWPORTS = [
 
 export default defineConfig<PreviewOptions>({
   ...baseConfig,
-  projects: Object.entries(APPEARANCES).flatMap(([appearance, defaultSettings]) =>
-    VIEWPORTS.map(viewport => ({
-      name: `${appearance}-${viewport.width}`,
-      use: { viewport, deviceScaleFactor: 2, defaultSettings },
-    })),
-  ),
+  projects: [
+    ...Object.entries(APPEARANCES).flatMap(([appearance, defaultSettings]) =>
+      VIEWPORTS.map(viewport => ({
+        name: `${appearance}-${viewport.width}`,
+        use: { viewport, deviceScaleFactor: 2, defaultSettings },
+      })),
+    ),
+    {
+      name: 'large-text',
+      metadata: { fontScale: MAX_FONT_SCALE },
+      use: { viewport: VIEWPORTS[0], deviceScaleFactor: 2, defaultSettings: APPEARANCES.dark },
+    },
+  ],
 });

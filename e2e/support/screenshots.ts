@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { BUILD_DIRECTORY } from './baseConfig';
-import { test } from './fixtures';
+import { findControlFaults } from './findControlFaults';
+import { expect, test } from './fixtures';
 import type { Preview } from './Preview';
+import { scaleText } from './scaleText';
 
 /** Each is as long as its field allows: 60 characters for a name, 40 for a label. */
 export const LONG_CAVE_NAME = 'Ogof Ffynnon Wen and the Western Waterfall Extensions System';
@@ -20,13 +22,21 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: path.join(BUILD_DIRECTORY, 'screenshots', fileName) });
 }
 
-/** Registers a state for `npm run screenshots`. `reachState` brings the app to that state. */
+/**
+ * Registers a state, which `reachState` brings the app to. `npm run screenshots` renders it in
+ * every variant, and `npm test` checks the size, role and label of its controls.
+ */
 export function registerScreenshot(
   name: string,
   reachState: (fixtures: { page: Page; preview: Preview }) => Promise<void>,
 ): void {
   test(name, async ({ page, preview }) => {
     await reachState({ page, preview });
+    const { fontScale } = test.info().project.metadata;
+    if (fontScale) {
+      await scaleText(page, fontScale);
+    }
     await saveScreenshot(page, name);
+    expect(await findControlFaults(page)).toEqual([]);
   });
 }

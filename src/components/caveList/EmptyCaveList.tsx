@@ -14,7 +14,7 @@ export function EmptyCaveList({ onImport }: { onImport: () => void }): ReactElem
     <MessageState
       illustration={<CaveIllustration />}
       title="No caves yet"
-      message="Add a photo, scan or PDF of a cave survey, trace its passages and plan your way in and out."
+      message="Add a photo or PDF of a cave survey, trace it, and plan your way in and out."
     >
       <Button label="Import survey" icon={ImagePlus} onPress={onImport} />
       <View style={styles.privacyNote}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -21,7 +22,13 @@ interface MenuSheetProps {
 
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
   return (
-    <Sheet title={title} onClose={onClose}>
+    // The footer keeps the last item away from where a confirmation's button appears, so that a
+    // double press cannot confirm a deletion.
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
+    >
       <View>
         {items.map(({ label, description, icon, isDestructive, onPress }) => {
           const color = isDestructive ? 'dangerText' : 'text';

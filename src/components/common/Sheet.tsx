@@ -54,8 +54,8 @@ export function Sheet({
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >
       <Pressable
-        accessible={false}
-        focusable={false}
+        aria-hidden
+        tabIndex={-1}
         onPress={requestClose}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
