@@ -60,7 +60,9 @@ export function CalibrationMap({ cave, step, form }: CalibrationMapProps): React
     });
   }
 
-  const draftCave = { ...cave, metresPerPixel: result.metresPerPixel, northOffsetDeg };
+  // The map's own scale bar lets the user check the draft against the printed one.
+  const metresPerPixel = isScaleStep ? result.metresPerPixel : null;
+  const draftCave = { ...cave, metresPerPixel, northOffsetDeg };
   return (
     <View style={styles.container}>
       <CaveMapView

@@ -29,8 +29,10 @@ export function NorthStep({ form, onSave }: NorthStepProps): ReactElement {
 
   const hasError = result.northOffsetDeg === null || result.declinationDeg === null;
   return (
-    <StepPanel footer={<Button label="Save" isDisabled={hasError} onPress={onSave} />}>
-      <AppText>Drag the arrow to match the survey’s north.</AppText>
+    <StepPanel
+      footer={<Button label="Save" isDisabled={hasError} onPress={onSave} />}
+      prompt={<AppText>Drag the arrow to match the survey’s north.</AppText>}
+    >
       <View style={styles.row}>
         <TextField
           label="North"

@@ -45,14 +45,16 @@ export function ScaleStep({ form, imageWidthPx, onNext }: ScaleStepProps): React
   return (
     <StepPanel
       footer={<Button label={result.isScaleKept ? 'Keep scale' : 'Next'} onPress={submit} />}
+      prompt={
+        pointsError ? (
+          <Banner tone="warning" message={pointsError} />
+        ) : (
+          <AppText aria-live="polite">
+            {result.isScaleKept ? KEPT_SCALE_PROMPT : PROMPTS[draft.points.length]}
+          </AppText>
+        )
+      }
     >
-      {pointsError ? (
-        <Banner tone="warning" message={pointsError} />
-      ) : (
-        <AppText aria-live="polite">
-          {result.isScaleKept ? KEPT_SCALE_PROMPT : PROMPTS[draft.points.length]}
-        </AppText>
-      )}
       <View style={styles.row}>
         <TextField
           label="Real distance"

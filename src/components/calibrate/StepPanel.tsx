@@ -1,20 +1,39 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../styles/theme';
 import { Panel } from '../common/Panel';
 
 interface StepPanelProps {
-  /** Stays visible when the keyboard leaves the fields room only to scroll. */
+  prompt: ReactNode;
+  /** Always visible. */
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function StepPanel({ footer, children }: StepPanelProps): ReactElement {
+/** When the keyboard leaves too little room, the prompt scrolls away in favour of the fields. */
+export function StepPanel({ prompt, footer, children }: StepPanelProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const fieldsOffset = useRef(0);
   return (
     <Panel>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLayout={() =>
+          scrollViewRef.current?.scrollTo({ y: fieldsOffset.current, animated: false })
+        }
+      >
+        {prompt}
+        <View
+          style={styles.fields}
+          onLayout={({ nativeEvent }) => {
+            fieldsOffset.current = nativeEvent.layout.y;
+          }}
+        >
+          {children}
+        </View>
       </ScrollView>
       {footer}
     </Panel>
@@ -23,4 +42,5 @@ export function StepPanel({ footer, children }: StepPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+  fields: { gap: SPACING.sm },
 });

@@ -140,8 +140,8 @@ export function getLinePaints(kind: LineKind, style: MapStyle): LinePaints {
       };
     case 'pending':
       return {
-        casing: createStroke(style, colors.ink, 5.5),
-        core: createStroke(style, colors.route, 3, [5, 7]),
+        casing: createStroke(style, colors.ink, 4.5),
+        core: createStroke(style, colors.route, 2.5, [6, 5]),
       };
   }
 }

@@ -22,7 +22,7 @@ const HOUSE = 'm0 -12l11 9v13h-22v-13z';
 const UP_ARROW = 'm0 6v-10m-4 4l4 -4l4 4';
 const CROSS = 'm-3.5 -3.5l7 7m0 -7l-7 7';
 const SMALL_SQUARE = 'm-5.5 -5.5h11v11h-11z';
-const CROSSHAIR_TICKS = 'm0 -19v14m0 10v14m-19 -19h14m10 0h14';
+const CROSSHAIR_TICKS = 'm0 -13v9m0 8v9m-13 -13h9m8 0h9';
 
 /** Returns the parts of a symbol, bottom first. */
 export function getSymbolParts(kind: SymbolKind, colors: MapColors): SymbolPart[] {
@@ -71,10 +71,9 @@ export function getSymbolParts(kind: SymbolKind, colors: MapColors): SymbolPart[
       ];
     case 'crosshair':
       return [
-        { outline: createCircle(14), stroke: ink, strokeWidth: 6 },
-        { outline: CROSSHAIR_TICKS, stroke: casing, strokeWidth: 4 },
-        { outline: createCircle(14), stroke: colors.route, strokeWidth: 3 },
-        { outline: CROSSHAIR_TICKS, stroke: ink, strokeWidth: 1.8 },
+        { outline: CROSSHAIR_TICKS, stroke: colors.danger, strokeWidth: 1.5 },
+        { outline: createCircle(16), stroke: ink, strokeWidth: 6 },
+        { outline: createCircle(16), stroke: colors.route, strokeWidth: 3 },
       ];
   }
 }
