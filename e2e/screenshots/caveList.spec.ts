@@ -51,5 +51,5 @@ registerScreenshot('cave-list-damaged', ({ preview }) =>
 );
 
 registerScreenshot('launch-newer-version', ({ preview }) =>
-  preview.open({ rawEntries: { [LAYOUT_KEY]: JSON.stringify({ formatVersion: 2 }) } }),
+  preview.open({ rawEntries: { [LAYOUT_KEY]: JSON.stringify({ version: 2 }) } }),
 );

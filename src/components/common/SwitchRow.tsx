@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createStyleHook } from '../../hooks/createStyleHook';
-import { RADII } from '../../styles/theme';
 import { ListRow } from './ListRow';
+import { SwitchTrack } from './SwitchTrack';
 
 interface SwitchRowProps {
   label: string;
@@ -13,7 +11,6 @@ interface SwitchRowProps {
 
 /** The whole row is the touch target, because the platform's switch is too small for a glove. */
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactElement {
-  const styles = useStyles();
   return (
     <ListRow
       role="switch"
@@ -21,28 +18,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
       title={label}
       subtitle={description}
       onPress={() => onChange(!value)}
-      trailing={
-        <View style={[styles.track, value && styles.trackOn]}>
-          <View style={[styles.thumb, value && styles.thumbOn]} />
-        </View>
-      }
+      trailing={<SwitchTrack value={value} />}
     />
   );
 }
-
-const useStyles = createStyleHook(({ colors, isHighContrast }) => ({
-  track: {
-    width: 52,
-    padding: 3,
-    borderRadius: RADII.pill,
-    borderWidth: 2,
-    borderColor: colors.controlBorder,
-  },
-  trackOn: {
-    alignItems: 'flex-end',
-    backgroundColor: colors.accent,
-    borderColor: isHighContrast ? colors.border : colors.accent,
-  },
-  thumb: { width: 22, height: 22, borderRadius: RADII.pill, backgroundColor: colors.controlBorder },
-  thumbOn: { backgroundColor: colors.onAccent },
-}));
