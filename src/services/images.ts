@@ -1,5 +1,5 @@
 import type { OutputFormat } from '../lib/import/fileFormat';
-import type { PixelRect, RotationDeg } from '../lib/import/sizes';
+import type { Rect, RotationDeg } from '../lib/import/sizes';
 import type { Size } from '../lib/map/types';
 
 /** Row-major pixels, four bytes each in RGBA order, composited on white. */
@@ -29,7 +29,7 @@ export interface ImageFile extends Size {
 
 export interface ImageTransform {
   /** In pixels of the input, before rotation. */
-  crop: PixelRect;
+  crop: Rect;
   rotationDeg: RotationDeg;
 }
 

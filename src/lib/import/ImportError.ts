@@ -16,9 +16,13 @@ export type ImportProblem =
 export class ImportError extends Error {
   readonly problem: ImportProblem;
 
-  constructor(problem: ImportProblem, message: string, options?: { cause: unknown }) {
-    super(message, options);
+  constructor(problem: ImportProblem, message: string) {
+    super(message);
     this.name = 'ImportError';
     this.problem = problem;
   }
+}
+
+export function getImportProblem(error: unknown, defaultProblem: ImportProblem): ImportProblem {
+  return error instanceof ImportError ? error.problem : defaultProblem;
 }

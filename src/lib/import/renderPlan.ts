@@ -1,7 +1,7 @@
 import type { Size } from '../map/types';
 import { getUnrotatedCrop, type Framing } from './framing';
 import { MAX_STORED_EDGE_PX } from './limits';
-import { getLongEdgePx, reduceSize, rotateSize, type PixelRect } from './sizes';
+import { getLongEdgePx, reduceSize, rotateSize, type Rect } from './sizes';
 
 /** 268 MB at four bytes a pixel. */
 export const MAX_DECODED_PIXEL_COUNT = 8192 * 8192;
@@ -34,7 +34,7 @@ function convertSpan(start: number, end: number, edgePx: number): [number, numbe
 }
 
 /** Returns the crop in pixels of the scaled, unrotated image. */
-export function computeCropRect(workingSize: Size, framing: Framing): PixelRect {
+export function computeCropRect(workingSize: Size, framing: Framing): Rect {
   const { left, top, right, bottom } = getUnrotatedCrop(framing);
   const [x, width] = convertSpan(left, right, workingSize.width);
   const [y, height] = convertSpan(top, bottom, workingSize.height);

@@ -1,6 +1,6 @@
 import type { Size } from '../map/types';
 
-export interface PixelRect extends Size {
+export interface Rect extends Size {
   x: number;
   y: number;
 }
@@ -27,4 +27,18 @@ export function reduceSize(size: Size, maxEdgePx: number): Size {
 
 export function rotateSize({ width, height }: Size, rotationDeg: RotationDeg): Size {
   return rotationDeg % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
+/** Returns the largest rectangle of the shape of `size` that is centred inside `container`. */
+export function fitRect(size: Size, container: Size, padding: number): Rect {
+  const scale = Math.max(
+    0,
+    Math.min(
+      (container.width - 2 * padding) / size.width,
+      (container.height - 2 * padding) / size.height,
+    ),
+  );
+  const width = size.width * scale;
+  const height = size.height * scale;
+  return { x: (container.width - width) / 2, y: (container.height - height) / 2, width, height };
 }

@@ -31,8 +31,6 @@ export async function runImportStep<Result>(
     const isDiskFull =
       hasErrorCode(error, 'diskFull') ||
       (await fileStore.getFreeSpaceBytes()) < MIN_FREE_SPACE_BYTES;
-    throw new ImportError(isDiskFull ? 'diskFull' : defaultProblem, String(error), {
-      cause: error,
-    });
+    throw new ImportError(isDiskFull ? 'diskFull' : defaultProblem, String(error));
   }
 }
