@@ -1,6 +1,155 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
+import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-export function CaveOverviewScreen(): ReactElement {
-  return <Screen title="CaveOverview">{null}</Screen>;
+import { CaveMapGate } from '../components/cave/CaveMapGate';
+import { EscapeButton } from '../components/common/EscapeButton';
+import { PANEL_OVERLAP } from '../components/common/Panel';
+import { Screen } from '../components/common/Screen';
+import { CaveMapView } from '../components/map/CaveMapView';
+import { MapButton } from '../components/map/MapButton';
+import { buildEscapeView } from '../components/mapCheck/escapeView';
+import { EscapeViewPanel } from '../components/mapCheck/EscapeViewPanel';
+import { MapCheckBanner } from '../components/mapCheck/MapCheckBanner';
+import { NoRoutesPanel } from '../components/routes/NoRoutesPanel';
+import { RouteActionSheet } from '../components/routes/RouteActionSheet';
+import { RoutesPanel } from '../components/routes/RoutesPanel';
+import { useMapHighlight } from '../components/routes/useMapHighlight';
+import { useSettings } from '../context/SettingsContext';
+import { useCaveGraph } from '../hooks/useCaveGraph';
+import type { ReadyCaveMap } from '../hooks/useCaveMap';
+import { useStartRoute } from '../hooks/useStartRoute';
+import type { Route } from '../lib/cave/types';
+import { formatCount } from '../lib/units';
+import type { ScreenProps } from '../navigation/types';
+import { SPACING } from '../styles/theme';
+
+export function CaveOverviewScreen({ route }: ScreenProps<'CaveOverview'>): ReactElement {
+  return (
+    <CaveMapGate caveId={route.params.caveId} title="Cave">
+      {readyMap => <CaveOverview {...readyMap} />}
+    </CaveMapGate>
+  );
 }
+
+function CaveOverview({ caveMap, applyEdit }: ReadyCaveMap): ReactElement {
+  const { cave, nodes, passages, routes } = caveMap;
+  const caveId = cave.id;
+  const navigation = useNavigation();
+  const startRoute = useStartRoute();
+  const { paceMPerMin } = useSettings().settings;
+  const graph = useCaveGraph(caveMap);
+  const highlight = useMapHighlight(caveMap, graph);
+  const [menuRoute, setMenuRoute] = useState<Route | null>(null);
+  const [isEscapeViewOpen, setIsEscapeViewOpen] = useState(false);
+  const escapeView = useMemo(
+    () => (isEscapeViewOpen ? buildEscapeView(graph, paceMPerMin) : null),
+    [isEscapeViewOpen, graph, paceMPerMin],
+  );
+
+  function openEditor(): void {
+    navigation.navigate('MapEditor', { caveId });
+  }
+
+  function openPlanner(route?: Route): void {
+    navigation.navigate('PlanRoute', { caveId, routeId: route?.id });
+  }
+
+  function toggleEscapeView(): void {
+    highlight.clear();
+    setIsEscapeViewOpen(!isEscapeViewOpen);
+  }
+
+  function renderPanel(): ReactElement {
+    if (escapeView) {
+      return <EscapeViewPanel escapeView={escapeView} onClose={toggleEscapeView} />;
+    }
+    if (routes.length === 0) {
+      return (
+        <NoRoutesPanel
+          hasPassages={passages.length > 0}
+          onPlanRoute={() => openPlanner()}
+          onEditMap={openEditor}
+        />
+      );
+    }
+    return (
+      <RoutesPanel
+        routes={routes}
+        graph={graph}
+        selectedRouteId={highlight.routeId}
+        onSelect={route => highlight.toggleRoute(route)}
+        onNavigate={route => startRoute(caveMap, route)}
+        onReplan={openPlanner}
+        onOpenMenu={setMenuRoute}
+        onPlanRoute={() => openPlanner()}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={cave.name}
+      subtitle={`${formatCount(nodes.length, 'station')} · ${formatCount(graph.exitIndices.length, 'exit')}`}
+      actions={<EscapeButton caveId={caveId} />}
+    >
+      {nodes.length > 0 && (
+        <MapCheckBanner
+          caveMap={caveMap}
+          onFocusNodes={highlight.showNodes}
+          onMarkExit={openEditor}
+          style={styles.banner}
+        />
+      )}
+      <CaveMapView
+        ref={highlight.mapRef}
+        caveMap={caveMap}
+        {...highlight.layers}
+        isMuted={highlight.routeId !== null}
+        passageAppearances={escapeView?.passageAppearances}
+        insets={{ bottom: PANEL_OVERLAP }}
+        leftControls={
+          <>
+            <MapButton icon={Pencil} label="Edit map" onPress={openEditor} />
+            <MapButton
+              icon={Ruler}
+              label="Scale and north"
+              onPress={() => navigation.navigate('Calibrate', { caveId })}
+            />
+            <MapButton
+              icon={LifeBuoy}
+              label="Escape view"
+              isSelected={isEscapeViewOpen}
+              isDisabled={passages.length === 0}
+              onPress={toggleEscapeView}
+            />
+          </>
+        }
+        rightControls={
+          <MapButton
+            icon={Compass}
+            label="Compass"
+            onPress={() => navigation.navigate('Compass')}
+          />
+        }
+      />
+      {renderPanel()}
+      {menuRoute && (
+        <RouteActionSheet
+          route={menuRoute}
+          onEdit={applyEdit}
+          onReplan={openPlanner}
+          onClose={() => setMenuRoute(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SPACING.sm, marginBottom: SPACING.sm },
+});

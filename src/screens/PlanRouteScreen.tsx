@@ -1,6 +1,121 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
+import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useMemo, useState, type ReactElement } from 'react';
 
-export function PlanRouteScreen(): ReactElement {
-  return <Screen title="PlanRoute">{null}</Screen>;
+import { CaveMapGate } from '../components/cave/CaveMapGate';
+import { EscapeButton } from '../components/common/EscapeButton';
+import { NameSheet } from '../components/common/NameSheet';
+import { PANEL_OVERLAP } from '../components/common/Panel';
+import { Screen } from '../components/common/Screen';
+import { CaveMapView } from '../components/map/CaveMapView';
+import { MapButton } from '../components/map/MapButton';
+import { PlanPanel } from '../components/routes/PlanPanel';
+import { buildRouteLayers } from '../components/routes/routeLayers';
+import { suggestRouteName } from '../components/routes/routeTexts';
+import { useIsShortScreen } from '../components/routes/useIsShortScreen';
+import { useRoutePlanner } from '../components/routes/useRoutePlanner';
+import { useStopPicker } from '../components/routes/useStopPicker';
+import { useSettings } from '../context/SettingsContext';
+import type { ReadyCaveMap } from '../hooks/useCaveMap';
+import { useStartRoute } from '../hooks/useStartRoute';
+import { createId } from '../lib/createId';
+import { createRoute, getNewViaSlot, type FoundPlan } from '../lib/routing/routeDraft';
+import { saveRoute } from '../lib/routing/routeEdits';
+import type { ScreenProps } from '../navigation/types';
+
+const TITLE = 'Plan Route';
+
+export function PlanRouteScreen({ route: { params } }: ScreenProps<'PlanRoute'>): ReactElement {
+  return (
+    <CaveMapGate caveId={params.caveId} title={TITLE}>
+      {readyMap => <RoutePlannerView readyMap={readyMap} routeId={params.routeId} />}
+    </CaveMapGate>
+  );
+}
+
+interface RoutePlannerViewProps {
+  readyMap: ReadyCaveMap;
+  routeId: string | undefined;
+}
+
+function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactElement {
+  const { caveMap, applyEdit, getCaveMap } = readyMap;
+  const { cave } = caveMap;
+  const navigation = useNavigation();
+  const startRoute = useStartRoute();
+  const { paceMPerMin } = useSettings().settings;
+  const collapsedLayout = useIsShortScreen() ? 'compact' : 'collapsed';
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isNaming, setIsNaming] = useState(false);
+  const layout = isExpanded ? 'expanded' : collapsedLayout;
+
+  const savedRoute = caveMap.routes.find(route => route.id === routeId);
+  const planner = useRoutePlanner(caveMap, savedRoute);
+  const stopPicker = useStopPicker(caveMap.nodes, planner);
+  const { draft, plan } = planner;
+  const path = plan.status === 'found' ? plan.path : null;
+  const layers = useMemo(() => buildRouteLayers(caveMap, draft, path), [caveMap, draft, path]);
+
+  function saveAndNavigate(foundPlan: FoundPlan, name: string): void {
+    const identity = {
+      id: savedRoute?.id ?? createId(),
+      caveId: cave.id,
+      name,
+      createdAt: savedRoute?.createdAt ?? new Date().toISOString(),
+    };
+    const route = createRoute(foundPlan, identity, paceMPerMin);
+    applyEdit(current => saveRoute(current, route));
+    // Leaving Navigate then returns to the overview instead of this screen.
+    navigation.goBack();
+    startRoute(getCaveMap(), route);
+  }
+
+  return (
+    <Screen title={TITLE} subtitle={cave.name} actions={<EscapeButton caveId={cave.id} />}>
+      <CaveMapView
+        caveMap={caveMap}
+        {...layers}
+        isMuted={path !== null}
+        insets={{ bottom: PANEL_OVERLAP }}
+        onTap={stopPicker.handleMapTap}
+        leftControls={
+          layout === 'compact' &&
+          plan.status !== 'needsStart' &&
+          plan.status !== 'needsEnd' && (
+            <MapButton
+              icon={MapPinPlus}
+              label="Add a via point"
+              onPress={() => stopPicker.openList(getNewViaSlot(draft))}
+            />
+          )
+        }
+        rightControls={
+          <MapButton
+            icon={Compass}
+            label="Compass"
+            onPress={() => navigation.navigate('Compass')}
+          />
+        }
+      />
+      <PlanPanel
+        planner={planner}
+        layout={layout}
+        onExpandedChange={setIsExpanded}
+        onChooseStop={stopPicker.openList}
+        onSave={() => setIsNaming(true)}
+      />
+      {stopPicker.sheet}
+      {isNaming && plan.status === 'found' && (
+        <NameSheet
+          title="Name this route"
+          fieldLabel="Route name"
+          initialName={savedRoute?.name ?? suggestRouteName(plan)}
+          submitLabel="Save and navigate"
+          onSubmit={name => saveAndNavigate(plan, name)}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </Screen>
+  );
 }

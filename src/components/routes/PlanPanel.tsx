@@ -1,0 +1,131 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useSettings } from '../../context/SettingsContext';
+import { reverseDraft, type StopSlot } from '../../lib/routing/routeDraft';
+import { SPACING } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Divider } from '../common/Divider';
+import { IconButton } from '../common/IconButton';
+import { ExpandablePanel } from './ExpandablePanel';
+import { HazardList } from './HazardList';
+import { PlannedStepRow } from './PlannedStepRow';
+import { PlanNoticeList } from './PlanNoticeList';
+import { RouteOptionChips } from './RouteOptionChips';
+import { StopBar, StopList } from './RouteStops';
+import { describePlan, formatHazardName } from './routeTexts';
+import type { RoutePlanner } from './useRoutePlanner';
+
+interface PlanPanelProps {
+  planner: RoutePlanner;
+  /** `compact` is the collapsed panel of a short screen. */
+  layout: 'compact' | 'collapsed' | 'expanded';
+  onExpandedChange: (isExpanded: boolean) => void;
+  onChooseStop: (slot: StopSlot) => void;
+  onSave: () => void;
+}
+
+export function PlanPanel({
+  planner,
+  layout,
+  onExpandedChange,
+  onChooseStop,
+  onSave,
+}: PlanPanelProps): ReactElement {
+  const { paceMPerMin, lengthUnit } = useSettings().settings;
+  const { plan, draft, setDraft } = planner;
+  const isCompact = layout === 'compact';
+  const isExpanded = layout === 'expanded';
+  const foundPlan = plan.status === 'found' ? plan : null;
+  const detailedPlan = isExpanded ? foundPlan : null;
+  const { title, detail } = describePlan(plan, paceMPerMin, lengthUnit);
+  const hazardText = foundPlan?.hazards.map(formatHazardName).join(' · ') ?? '';
+  const Stops = isCompact ? StopBar : StopList;
+
+  const subtitle = (
+    <>
+      <AppText variant="caption" color="textSecondary">
+        {detail}
+      </AppText>
+      {!isExpanded && hazardText !== '' && (
+        <AppText variant="captionBold" color="warningText" numberOfLines={1}>
+          {hazardText}
+        </AppText>
+      )}
+    </>
+  );
+
+  const action = isCompact ? (
+    foundPlan && (
+      <Button label="Save" accessibilityLabel="Save route" size="regular" onPress={onSave} />
+    )
+  ) : (
+    <IconButton
+      icon={ArrowUpDown}
+      label="Swap start and end"
+      onPress={() => setDraft(reverseDraft(draft))}
+    />
+  );
+
+  const listHeader = (
+    <View style={styles.sections}>
+      <PlanNoticeList
+        planner={planner}
+        onExpand={isExpanded ? undefined : () => onExpandedChange(true)}
+      />
+      <Stops planner={planner} onChooseStop={onChooseStop} />
+      <RouteOptionChips planner={planner} />
+      {detailedPlan && (
+        <>
+          <AppText variant="heading" role="heading" style={styles.heading}>
+            Hazards
+          </AppText>
+          <HazardList hazards={detailedPlan.hazards} />
+          <AppText variant="heading" role="heading" style={styles.heading}>
+            Steps
+          </AppText>
+        </>
+      )}
+    </View>
+  );
+
+  return (
+    <ExpandablePanel
+      title={title}
+      titleVariant={foundPlan ? 'figure' : 'title'}
+      subtitle={subtitle}
+      contentName="route details"
+      accessibilityHint={`${title}. ${detail}. ${hazardText}`}
+      isExpanded={isExpanded}
+      onExpandedChange={onExpandedChange}
+      action={action}
+    >
+      <FlatList
+        // Remounting scrolls a collapsed panel back to its warnings.
+        key={layout}
+        data={detailedPlan?.itinerary.steps}
+        renderItem={({ item, index }) => (
+          <PlannedStepRow
+            step={item}
+            stepNumber={index + 1}
+            destinationName={detailedPlan?.itinerary.waypoints[index + 1].name ?? ''}
+          />
+        )}
+        ListHeaderComponent={listHeader}
+        ItemSeparatorComponent={Divider}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
+      {!isCompact && <Button label="Save route" isDisabled={!foundPlan} onPress={onSave} />}
+    </ExpandablePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -SPACING.md },
+  listContent: { paddingHorizontal: SPACING.md },
+  sections: { gap: SPACING.sm },
+  heading: { marginTop: SPACING.sm },
+});
