@@ -12,7 +12,6 @@ const BACKGROUND_COLOR = '#101214';
 /** The source is an adaptive icon canvas, of which a launcher shows the central 72 dp. */
 const CANVAS_SIZE_DP = 108;
 const VISIBLE_SIZE_DP = 72;
-const LEGACY_ICON_SIZE_DP = 48;
 const LAUNCH_LOGO_SIZE_PT = 216;
 const RASTER_PX_PER_DP = 20;
 const SVG_DEFAULT_DPI = 72;
@@ -40,12 +39,6 @@ function renderOpaqueIcon(sizePx: number): Sharp {
     .flatten({ background: BACKGROUND_COLOR });
 }
 
-/** Android 7 applies no mask of its own. */
-function renderRoundIcon(sizePx: number): Sharp {
-  const mask = `<svg width="${sizePx}" height="${sizePx}"><circle cx="50%" cy="50%" r="50%"/></svg>`;
-  return renderOpaqueIcon(sizePx).composite([{ input: Buffer.from(mask), blend: 'dest-in' }]);
-}
-
 async function writePng(image: Sharp, directory: string, fileName: string): Promise<void> {
   mkdirSync(directory, { recursive: true });
   await image.png({ compressionLevel: 9 }).toFile(path.join(directory, fileName));
@@ -56,7 +49,6 @@ async function writeAndroidIcons(): Promise<void> {
     const directory = path.join(ANDROID_RESOURCES, `mipmap-${density}`);
     const foreground = renderCanvas().resize(CANVAS_SIZE_DP * scale);
     await writePng(foreground, directory, 'ic_launcher_foreground.png');
-    await writePng(renderRoundIcon(LEGACY_ICON_SIZE_DP * scale), directory, 'ic_launcher.png');
   }
 }
 
