@@ -1,6 +1,43 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
+
+import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { ArrivalView } from '../components/navigate/ArrivalView';
+import { GuidanceView } from '../components/navigate/GuidanceView';
+import { SessionGate } from '../components/navigate/SessionGate';
+import { SessionScreen } from '../components/navigate/SessionScreen';
+import { useHandsFree } from '../hooks/useHandsFree';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useWakeLock } from '../hooks/useWakeLock';
+import { getCurrentStep, type Session } from '../lib/session';
+
+function NavigateContent({ session }: { session: Session }): ReactElement {
+  const handsFree = useHandsFree(session);
+  const leaveRequest = useLeaveGuard(session);
+  useWakeLock(session.state === 'active');
+  const step = getCurrentStep(session);
+
+  return (
+    <SessionScreen session={session}>
+      {step ? (
+        <GuidanceView key={session.id} session={session} step={step} handsFree={handsFree} />
+      ) : (
+        <ArrivalView session={session} />
+      )}
+      {leaveRequest && (
+        <ConfirmSheet
+          title={session.mode === 'escape' ? 'End this escape?' : 'End this route?'}
+          message="Directions will stop, and your place on the route will be lost."
+          confirmLabel="End"
+          cancelLabel="Keep going"
+          isDestructive
+          onConfirm={leaveRequest.confirm}
+          onCancel={leaveRequest.cancel}
+        />
+      )}
+    </SessionScreen>
+  );
+}
 
 export function NavigateScreen(): ReactElement {
-  return <Screen title="Navigate">{null}</Screen>;
+  return <SessionGate>{session => <NavigateContent session={session} />}</SessionGate>;
 }

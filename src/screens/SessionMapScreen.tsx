@@ -1,6 +1,79 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Compass from 'lucide-react-native/icons/compass';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useRef, type ReactElement } from 'react';
+
+import { AppText } from '../components/common/AppText';
+import { EscapeButton } from '../components/common/EscapeButton';
+import { Panel, PANEL_OVERLAP } from '../components/common/Panel';
 import { Screen } from '../components/common/Screen';
+import { CaveMapView } from '../components/map/CaveMapView';
+import { MapButton } from '../components/map/MapButton';
+import type { CaveMapViewHandle } from '../components/map/types';
+import { SessionGate } from '../components/navigate/SessionGate';
+import { StepInstruction } from '../components/navigate/StepInstruction';
+import { useSessionCaveMap } from '../hooks/useSessionCaveMap';
+import {
+  buildSessionLines,
+  buildSessionMarkers,
+  describeDestination,
+  describeProgress,
+  getCurrentStep,
+  getCurrentWaypoint,
+  type Session,
+} from '../lib/session';
+
+function SessionMapContent({ session }: { session: Session }): ReactElement {
+  const navigation = useNavigation();
+  const mapRef = useRef<CaveMapViewHandle>(null);
+  const { caveMap } = useSessionCaveMap(session);
+  const { steps } = session.itinerary;
+  const lines = useMemo(() => buildSessionLines(session, caveMap), [session, caveMap]);
+  const markers = useMemo(() => buildSessionMarkers(session), [session]);
+  const routePoints = useMemo(() => steps.flatMap(({ points }) => points), [steps]);
+  const step = getCurrentStep(session);
+  const waypoint = getCurrentWaypoint(session);
+
+  return (
+    <Screen
+      title={describeProgress(session)}
+      subtitle={describeDestination(session)}
+      actions={<EscapeButton caveId={session.caveId} />}
+    >
+      <CaveMapView
+        ref={mapRef}
+        caveMap={caveMap}
+        lines={lines}
+        markers={markers}
+        fitPoints={routePoints}
+        insets={{ bottom: PANEL_OVERLAP }}
+        controlSize="large"
+        rightControls={
+          <>
+            <MapButton
+              icon={Compass}
+              label="Compass"
+              onPress={() => navigation.navigate('Compass')}
+            />
+            <MapButton
+              icon={LocateFixed}
+              label="Show my position"
+              onPress={() => mapRef.current?.zoomToPoints(step?.points ?? [waypoint])}
+            />
+          </>
+        }
+      />
+      <Panel>
+        {step ? (
+          <StepInstruction session={session} step={step} />
+        ) : (
+          <AppText variant="title">End of the route: {waypoint.name}</AppText>
+        )}
+      </Panel>
+    </Screen>
+  );
+}
 
 export function SessionMapScreen(): ReactElement {
-  return <Screen title="SessionMap">{null}</Screen>;
+  return <SessionGate>{session => <SessionMapContent session={session} />}</SessionGate>;
 }

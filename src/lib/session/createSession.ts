@@ -5,7 +5,7 @@ import type { Session, SessionGoal } from './types';
 
 type Path = Pick<RoutePath, 'nodeIds' | 'passageIds'>;
 
-type SessionOptions = Pick<Session, 'goal' | 'startedAt'> &
+export type SessionOptions = Pick<Session, 'goal' | 'startedAt'> &
   Partial<Pick<Session, 'routeId' | 'blockedPassageIds' | 'handsFreeMode'>>;
 
 /** Starts a session along `path`, which must be valid on `caveMap`. */

@@ -1,17 +1,16 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
-import type { CaveMap } from '../cave/types';
+import { getNodeName } from '../cave/names';
+import type { CaveMap, CaveNode } from '../cave/types';
 import {
   findNearestRefuge,
   planEscape,
   type CaveGraph,
   type EscapePath,
-  type EscapePlan,
-  type RoutePath,
   type Waypoint,
 } from '../routing';
-import { createSession } from './createSession';
-import { getConfirmedIndex, isPositionEstimated, isSessionOpen } from './progress';
+import { createSession, type SessionOptions } from './createSession';
+import { getConfirmedIndex, getLastMoveAt, isPositionEstimated } from './progress';
 import type { Session } from './types';
 
 /** An ended session counts as part of the current trip for this long after its last move. */
@@ -22,20 +21,35 @@ export interface PositionChoice {
   waypoint: Waypoint;
 }
 
-export interface EscapeOptions {
-  exitPlan: EscapePlan;
-  /** Set only if no exit is reachable without high flood risk. */
-  refugePlan: EscapePath | null;
+export interface EscapeOffer extends EscapePath {
+  goalType: 'exit' | 'refuge';
+  destinationName: string;
 }
 
-/** Returns `session` if its position and its blocked passages apply to an escape from `caveId`. */
-export function getTripSession(session: Session | null, caveId: string, now: Date): Session | null {
+export interface EscapeOptions {
+  status: 'noPosition' | 'atExit' | 'safe' | 'highFloodRisk' | 'unreachable' | 'noExit';
+  isAtRefuge: boolean;
+  /** The way to the exit, then the way to a refuge if no exit is safely reachable. */
+  offers: EscapeOffer[];
+}
+
+/** A session whose blocked passages apply to an escape. */
+export interface Trip {
+  session: Session;
+  /** False once the caver has left Navigate, after which the session's position is out of date. */
+  isPositionCurrent: boolean;
+}
+
+export function getTrip(
+  session: Session | null,
+  caveId: string,
+  { isNavigating, now }: { isNavigating: boolean; now: Date },
+): Trip | null {
   if (session?.caveId !== caveId) {
     return null;
   }
-  const lastMoveAt = session.log[session.log.length - 1]?.at ?? session.startedAt;
-  const isRecent = differenceInHours(now, lastMoveAt) < TRIP_TIMEOUT_HOURS;
-  return isSessionOpen(session) || isRecent ? session : null;
+  const isRecent = differenceInHours(now, getLastMoveAt(session)) < TRIP_TIMEOUT_HOURS;
+  return isNavigating || isRecent ? { session, isPositionCurrent: isNavigating } : null;
 }
 
 /** Lists the waypoints at which the caver most probably is, the current one first. */
@@ -57,36 +71,52 @@ export function listPositionChoices(session: Session): PositionChoice[] {
   return choices;
 }
 
+function createOffer(
+  graph: CaveGraph,
+  goalType: EscapeOffer['goalType'],
+  { path, crossesHighFloodRisk }: EscapePath,
+): EscapeOffer {
+  const destinationId = path.nodeIds[path.passageIds.length];
+  const destination = graph.nodes.find(node => node.id === destinationId);
+  const destinationName = destination ? getNodeName(destination) : '';
+  return { goalType, path, crossesHighFloodRisk, destinationName };
+}
+
 export function planEscapeOptions(
   graph: CaveGraph,
-  startNodeId: string,
+  startNode: CaveNode | undefined,
   blockedPassageIds: readonly string[],
 ): EscapeOptions {
-  const exitPlan = planEscape(graph, startNodeId, blockedPassageIds);
-  const hasSafeExit = exitPlan.status === 'found' && !exitPlan.crossesHighFloodRisk;
+  if (!startNode) {
+    const status = graph.exitIndices.length === 0 ? 'noExit' : 'noPosition';
+    return { status, isAtRefuge: false, offers: [] };
+  }
+  const isAtRefuge = startNode.isRefuge;
+  if (startNode.type === 'exit') {
+    return { status: 'atExit', isAtRefuge, offers: [] };
+  }
+  const exitPlan = planEscape(graph, startNode.id, blockedPassageIds);
+  const offers = exitPlan.status === 'found' ? [createOffer(graph, 'exit', exitPlan)] : [];
+  if (exitPlan.status === 'found' && !exitPlan.crossesHighFloodRisk) {
+    return { status: 'safe', isAtRefuge, offers };
+  }
+  const refugePath = isAtRefuge ? null : findNearestRefuge(graph, startNode.id, blockedPassageIds);
   return {
-    exitPlan,
-    refugePlan: hasSafeExit ? null : findNearestRefuge(graph, startNodeId, blockedPassageIds),
+    status: exitPlan.status === 'found' ? 'highFloodRisk' : exitPlan.status,
+    isAtRefuge,
+    offers: refugePath ? [...offers, createOffer(graph, 'refuge', refugePath)] : offers,
   };
 }
 
-interface EscapeRequest {
-  goalType: 'exit' | 'refuge';
-  path: RoutePath;
-  blockedPassageIds: string[];
-  startedAt: string;
-}
-
-/** Shake advance carries over from `previousSession`; timed advance does not. */
+/** `options.handsFreeMode` is that of the previous session. Timed advance does not carry over. */
 export function createEscapeSession(
   caveMap: CaveMap,
-  { goalType, path, blockedPassageIds, startedAt }: EscapeRequest,
-  previousSession: Session | null,
+  { goalType, path }: EscapeOffer,
+  options: Omit<SessionOptions, 'goal' | 'routeId'>,
 ): Session {
   return createSession(caveMap, path, {
+    ...options,
     goal: { type: goalType },
-    startedAt,
-    blockedPassageIds,
-    handsFreeMode: previousSession?.handsFreeMode === 'shake' ? 'shake' : 'off',
+    handsFreeMode: options.handsFreeMode === 'shake' ? 'shake' : 'off',
   });
 }

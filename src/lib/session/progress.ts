@@ -22,11 +22,15 @@ export function getRemainingSteps(session: Session): RouteStep[] {
   return session.itinerary.steps.slice(session.currentIndex);
 }
 
-export function sumRemainingSteps(session: Session): { lengthM: number; cost: number } {
-  return getRemainingSteps(session).reduce(
+export function sumSteps(steps: readonly RouteStep[]): { lengthM: number; cost: number } {
+  return steps.reduce(
     (sum, step) => ({ lengthM: sum.lengthM + step.lengthM, cost: sum.cost + step.cost }),
     { lengthM: 0, cost: 0 },
   );
+}
+
+export function getLastMoveAt({ log, startedAt }: Session): string {
+  return log[log.length - 1]?.at ?? startedAt;
 }
 
 /** True if the timer, and not the caver, set `currentIndex`. */

@@ -1,35 +1,33 @@
 import type { CaveMap } from '../cave/types';
-import { buildCaveGraph, planRoute } from '../routing';
-import { createSession } from './createSession';
+import { buildCaveGraph, planRoute, type RoutePath } from '../routing';
 import { getCurrentWaypoint } from './progress';
-import type { Session } from './types';
+import type { Session, SessionGoal } from './types';
+
+export interface ReturnPlan {
+  goal: SessionGoal;
+  path: RoutePath;
+  /** True if `path` uses only passages that the caver came through. */
+  isSameWay: boolean;
+}
 
 /**
- * Starts a session from the current waypoint to the first, with the same options. It keeps the via
- * nodes, in reverse order, if it can. Returns null for an escape, and if no way back exists.
+ * Plans from the current waypoint to the first, with the same options. It keeps the via nodes, in
+ * reverse order, if it can. Returns null for an escape, and if no way back exists.
  */
-export function createReturnSession(
-  session: Session,
-  caveMap: CaveMap,
-  startedAt: string,
-): Session | null {
-  const { goal, blockedPassageIds, handsFreeMode } = session;
+export function planReturn(session: Session, caveMap: CaveMap): ReturnPlan | null {
+  const { goal, itinerary, blockedPassageIds } = session;
   if (goal.type !== 'node') {
     return null;
   }
   const graph = buildCaveGraph(caveMap.nodes, caveMap.passages);
   const startNodeId = getCurrentWaypoint(session).nodeId;
-  const endNodeId = session.itinerary.waypoints[0].nodeId;
+  const travelledPassageIds = new Set(itinerary.steps.map(step => step.passageId));
   for (const viaNodeIds of [[...goal.viaNodeIds].reverse(), []]) {
-    const returnGoal = { ...goal, endNodeId, viaNodeIds };
+    const returnGoal = { ...goal, endNodeId: itinerary.waypoints[0].nodeId, viaNodeIds };
     const path = planRoute(graph, { ...returnGoal, startNodeId }, blockedPassageIds);
     if (path) {
-      return createSession(caveMap, path, {
-        goal: returnGoal,
-        startedAt,
-        blockedPassageIds,
-        handsFreeMode,
-      });
+      const isSameWay = path.passageIds.every(passageId => travelledPassageIds.has(passageId));
+      return { goal: returnGoal, path, isSameWay };
     }
   }
   return null;

@@ -4,9 +4,9 @@ import type { HandsFreeMode, Session } from './types';
 export type MoveSource = 'tap' | 'shake' | 'timed';
 
 export type SessionEvent =
-  | { type: 'advance'; source: MoveSource; at: string }
-  | { type: 'goBack'; at: string }
-  | { type: 'jump'; index: number; at: string }
+  | { type: 'advance'; source: MoveSource }
+  | { type: 'goBack' }
+  | { type: 'jump'; index: number }
   | { type: 'pause' }
   | { type: 'resume' }
   | { type: 'setHandsFreeMode'; handsFreeMode: HandsFreeMode }
@@ -50,25 +50,25 @@ function isAllowedWhileLocked(event: SessionEvent): boolean {
   return event.type === 'unlock' || (event.type === 'advance' && event.source !== 'tap');
 }
 
-/** Returns `session` itself if `event` does not apply in its state. */
-export function applySessionEvent(session: Session, event: SessionEvent): Session {
+/** Returns `session` itself if `event` does not apply in its state. `at` is an ISO timestamp. */
+export function applySessionEvent(session: Session, event: SessionEvent, at: string): Session {
   if (session.state === 'abandoned' || (session.isTouchLocked && !isAllowedWhileLocked(event))) {
     return session;
   }
   switch (event.type) {
     case 'advance':
       return canAdvance(session, event.source)
-        ? moveToIndex(session, session.currentIndex + 1, event.source, event.at)
+        ? moveToIndex(session, session.currentIndex + 1, event.source, at)
         : session;
     case 'goBack':
       if (session.state === 'completed') {
-        return moveToIndex(session, getIndexBeforeLastMove(session), 'tap', event.at);
+        return moveToIndex(session, getIndexBeforeLastMove(session), 'tap', at);
       }
       return session.state === 'active'
-        ? moveToIndex(session, session.currentIndex - 1, 'tap', event.at)
+        ? moveToIndex(session, session.currentIndex - 1, 'tap', at)
         : session;
     case 'jump':
-      return isSessionOpen(session) ? moveToIndex(session, event.index, 'tap', event.at) : session;
+      return isSessionOpen(session) ? moveToIndex(session, event.index, 'tap', at) : session;
     case 'pause':
       return session.state === 'active' ? { ...session, state: 'paused' } : session;
     case 'resume':

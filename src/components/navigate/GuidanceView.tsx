@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSession } from '../../context/SessionContext';
+import type { HandsFree } from '../../hooks/useHandsFree';
+import { useSessionCaveMap } from '../../hooks/useSessionCaveMap';
+import { useSessionDispatch } from '../../hooks/useSessionDispatch';
+import type { RouteStep } from '../../lib/routing';
+import { reportBlockage, undoBlockage, type Session } from '../../lib/session';
+import { SPACING } from '../../styles/theme';
+import { ScreenFooter } from '../common/ScreenFooter';
+import { AdvanceButtons } from './AdvanceButtons';
+import { DialArea } from './DialArea';
+import { SessionControls } from './SessionControls';
+import { SessionNotice } from './SessionNotice';
+import { StepInstruction } from './StepInstruction';
+import { StepListSheet } from './StepListSheet';
+
+interface GuidanceViewProps {
+  session: Session;
+  step: RouteStep;
+  handsFree: HandsFree;
+}
+
+/** The body of Navigate until the final waypoint. */
+export function GuidanceView({ session, step, handsFree }: GuidanceViewProps): ReactElement {
+  const { updateSession } = useSession();
+  const dispatch = useSessionDispatch();
+  const { caveMap, loadResult } = useSessionCaveMap(session);
+  const [isStepListOpen, setIsStepListOpen] = useState(false);
+
+  function handleUndoBlockage(): void {
+    updateSession(current => current && undoBlockage(current, caveMap));
+    setIsStepListOpen(false);
+  }
+
+  function handleSelectIndex(index: number): void {
+    dispatch({ type: 'jump', index });
+    setIsStepListOpen(false);
+  }
+
+  return (
+    <>
+      <View style={styles.guidance}>
+        <StepInstruction session={session} step={step} />
+        <SessionNotice
+          session={session}
+          handsFree={handsFree}
+          isCaveUnreadable={loadResult.status === 'error'}
+          onUndoBlockage={handleUndoBlockage}
+        />
+        <DialArea
+          session={session}
+          step={step}
+          caveMap={caveMap}
+          onShowSteps={() => setIsStepListOpen(true)}
+          onReportBlockage={() =>
+            updateSession(current => current && reportBlockage(current, caveMap))
+          }
+        />
+      </View>
+      <ScreenFooter>
+        <SessionControls session={session} deadlineMs={handsFree.deadlineMs} />
+        <AdvanceButtons session={session} />
+      </ScreenFooter>
+      {isStepListOpen && (
+        <StepListSheet
+          session={session}
+          onSelectIndex={handleSelectIndex}
+          onUndoBlockage={handleUndoBlockage}
+          onClose={() => setIsStepListOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  guidance: {
+    flex: 1,
+    gap: 6,
+    overflow: 'hidden',
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+});

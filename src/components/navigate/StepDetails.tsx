@@ -1,0 +1,58 @@
+import { Fragment, type ReactElement } from 'react';
+
+import { getStepHazards, type HazardType, type RouteStep } from '../../lib/routing';
+import type { Palette } from '../../styles/palettes';
+import { AppText } from '../common/AppText';
+
+/** The other hazards are passage types, which the step's own text names. */
+const HAZARD_LABELS: Partial<Record<HazardType, string>> = {
+  highFloodRisk: 'High flood risk',
+  oneWay: 'One-way',
+  lowFloodRisk: 'Low flood risk',
+};
+
+interface Detail {
+  text: string;
+  color: keyof Palette;
+  variant: 'bodyBold' | 'body';
+}
+
+interface StepDetailsProps {
+  step: RouteStep;
+  turnText?: string;
+  /** The note comes last, so that it is truncated before a hazard is. */
+  numberOfLines?: number;
+}
+
+/** The turn, the hazards and the note of a step, as one paragraph. */
+export function StepDetails({
+  step,
+  turnText = '',
+  numberOfLines,
+}: StepDetailsProps): ReactElement | null {
+  const allDetails: Detail[] = [
+    { text: turnText, color: 'accentText', variant: 'bodyBold' },
+    ...getStepHazards(step).map((type): Detail => ({
+      text: HAZARD_LABELS[type] ?? '',
+      color: 'warningText',
+      variant: 'bodyBold',
+    })),
+    { text: step.note.replace(/\s+/g, ' '), color: 'textSecondary', variant: 'body' },
+  ];
+  const details = allDetails.filter(detail => detail.text !== '');
+  if (details.length === 0) {
+    return null;
+  }
+  return (
+    <AppText color="textSecondary" numberOfLines={numberOfLines}>
+      {details.map(({ text, color, variant }, index) => (
+        <Fragment key={index}>
+          {index > 0 && ' · '}
+          <AppText variant={variant} color={color}>
+            {text}
+          </AppText>
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}

@@ -1,0 +1,84 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useSettings } from '../../context/SettingsContext';
+import { formatStepText, type RouteStep } from '../../lib/routing';
+import {
+  describeTurn,
+  getCurrentTurnDeg,
+  isPositionEstimated,
+  type Session,
+} from '../../lib/session';
+import { SPACING } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { StepDetails } from './StepDetails';
+
+const MAX_HEADLINE_FONT_SIZE = 30;
+
+/** An upper estimate of the mean character width of the step text, in ems. */
+const CHARACTER_WIDTH_EM = 0.54;
+
+/** A window at least this tall has room for a longer note. */
+const TALL_WINDOW_HEIGHT_DP = 760;
+
+interface StepInstructionProps {
+  session: Session;
+  step: RouteStep;
+}
+
+export function StepInstruction({ session, step }: StepInstructionProps): ReactElement {
+  const { lengthUnit } = useSettings().settings;
+  const { width, height } = useWindowDimensions();
+  const { waypoints } = session.itinerary;
+  const currentName = waypoints[session.currentIndex].name;
+  const nextName = waypoints[session.currentIndex + 1].name;
+  const turnDeg = getCurrentTurnDeg(session);
+  const headline = formatStepText(step, lengthUnit);
+  const fontSize = Math.min(
+    MAX_HEADLINE_FONT_SIZE,
+    (width - 2 * SPACING.md) / (headline.length * CHARACTER_WIDTH_EM),
+  );
+
+  return (
+    <View aria-live="polite" style={styles.instruction}>
+      <AppText
+        variant="figure"
+        role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1}
+        style={[styles.headline, { fontSize }]}
+      >
+        {headline}
+      </AppText>
+      <View accessible aria-label={`From ${currentName} to ${nextName}`} style={styles.waypoints}>
+        <AppText color="textSecondary" numberOfLines={1} style={styles.name}>
+          {currentName}
+        </AppText>
+        <Icon icon={ArrowRight} color="textSecondary" size={18} />
+        <AppText variant="bodyBold" numberOfLines={1} style={styles.name}>
+          {nextName}
+        </AppText>
+      </View>
+      {isPositionEstimated(session) && (
+        <AppText variant="captionBold" color="warningText" numberOfLines={1}>
+          Position estimated by the timer
+        </AppText>
+      )}
+      <StepDetails
+        step={step}
+        turnText={turnDeg === null ? undefined : describeTurn(turnDeg)}
+        numberOfLines={height >= TALL_WINDOW_HEIGHT_DP ? 4 : 2}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  instruction: { gap: 2 },
+  headline: { lineHeight: 36 },
+  waypoints: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1, fontSize: 17 },
+});

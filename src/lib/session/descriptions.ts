@@ -1,0 +1,24 @@
+import { estimateMinutes, type RoutePath } from '../routing';
+import type { Settings } from '../settings';
+import { formatDuration, formatLength } from '../units';
+import { getFinalWaypoint } from './progress';
+import type { Session } from './types';
+
+const DESTINATION_PREFIXES = { node: 'To', exit: 'Escape to', refuge: 'Refuge:' };
+
+export function describeProgress({ currentIndex, itinerary }: Session): string {
+  return `Waypoint ${currentIndex + 1} of ${itinerary.waypoints.length}`;
+}
+
+export function describeDestination(session: Session): string {
+  return `${DESTINATION_PREFIXES[session.goal.type]} ${getFinalWaypoint(session).name}`;
+}
+
+/** Formats as "216 m · 35 min". */
+export function describePathTotals(
+  { totalLengthM, totalCost }: RoutePath,
+  { lengthUnit, paceMPerMin }: Settings,
+): string {
+  const duration = formatDuration(estimateMinutes(totalCost, paceMPerMin));
+  return `${formatLength(totalLengthM, lengthUnit)} · ${duration}`;
+}
