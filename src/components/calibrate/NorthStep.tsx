@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { wrapDegrees } from '../../lib/angles';
+import { getDeclinationDirection } from '../../lib/map/calibration';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -79,7 +80,7 @@ export function NorthStep({ form, onSave }: NorthStepProps): ReactElement {
           <SegmentedControl
             label="Direction"
             options={DIRECTION_OPTIONS}
-            value={draft.declinationDirection}
+            value={getDeclinationDirection(result.declinationDeg, draft.declinationDirection)}
             onChange={declinationDirection => updateDraft({ declinationDirection })}
           />
         </View>

@@ -71,6 +71,17 @@ export function parseDeclination(
   return { value: isWest && parsed.value > 0 ? -parsed.value : parsed.value };
 }
 
+/** Returns `fallback` when `declinationDeg` is null or 0, and so has no direction. */
+export function getDeclinationDirection(
+  declinationDeg: number | null,
+  fallback: DeclinationDirection,
+): DeclinationDirection {
+  if (!declinationDeg) {
+    return fallback;
+  }
+  return declinationDeg < 0 ? 'west' : 'east';
+}
+
 /** Returns the whole degrees, clockwise from up, of the direction from `center` to `point`. */
 export function computeNorthOffsetDeg(center: Point, point: Point): number {
   'worklet';

@@ -1,6 +1,7 @@
 import type { Cave, Point } from '../cave/types';
 import { parseLength, type LengthUnit } from '../units';
 import {
+  getDeclinationDirection,
   measureSpan,
   parseDeclination,
   parseNorthOffset,
@@ -35,7 +36,7 @@ export function createCalibrationDraft(cave: Cave, unit: LengthUnit): Calibratio
     unit,
     northText: String(cave.northOffsetDeg),
     declinationText: cave.declinationDeg === 0 ? '' : String(Math.abs(cave.declinationDeg)),
-    declinationDirection: cave.declinationDeg < 0 ? 'west' : 'east',
+    declinationDirection: getDeclinationDirection(cave.declinationDeg, 'east'),
   };
 }
 
