@@ -110,7 +110,7 @@ export async function panMap(page: Page, changeDp: Point): Promise<void> {
   await performStrokes(page, [{ from, to: { x: from.x + changeDp.x, y: from.y + changeDp.y } }]);
 }
 
-/** Pinches about `imagePoint`. The zoom changes by a little less than `factor`. */
+/** Pinches about `imagePoint`. The zoom changes by less than `factor`: a pinch starts late. */
 export async function pinchMap(page: Page, imagePoint: Point, factor: number): Promise<void> {
   const { x, y } = await locateImagePoint(page, imagePoint);
   const startRadius = PINCH_RADIUS_DP * Math.max(1, 1 / factor);

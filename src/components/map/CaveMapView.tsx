@@ -1,4 +1,4 @@
-import { useId, useImperativeHandle, useMemo, useState, type ReactElement } from 'react';
+import { useId, useImperativeHandle, useState, type ReactElement } from 'react';
 import {
   StyleSheet,
   View,
@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import type { Bounds, Insets, Size } from '../../lib/map/types';
+import type { Insets, Size } from '../../lib/map/types';
 import { MAP_COLORS } from '../../styles/mapColors';
 import { Banner } from '../common/Banner';
 import { DragPreview } from './DragPreview';
@@ -19,6 +19,7 @@ import { MovingSurvey } from './MovingSurvey';
 import { SurveyImage } from './SurveyImage';
 import type { CaveMapViewProps } from './types';
 import { useCaveGeometry } from './useCaveGeometry';
+import { useControlLayout } from './useControlLayout';
 import { useDragHandles } from './useDragHandles';
 import { useMapGesture } from './useMapGesture';
 import { useMapInput, ZOOM_STEP_FACTOR } from './useMapInput';
@@ -38,11 +39,10 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
   const mapId = useId();
   const [size, setSize] = useState<Size | null>(null);
   const [missingImageUri, setMissingImageUri] = useState<string | null>(null);
-  const [controlBounds, setControlBounds] = useState<Record<string, Bounds>>({});
-  const labelObstacles = useMemo(() => Object.values(controlBounds), [controlBounds]);
+  const { obstacles, footerHeight, setCornerSize } = useControlLayout(size, insets);
 
   const { imageSize, surveyLayout, shapes } = useCaveGeometry(caveMap);
-  const controls = useMapTransform({ imageSize, size, insets, nodes, fitPoints });
+  const controls = useMapTransform({ imageSize, size, insets, footerHeight, nodes, fitPoints });
   const { viewport, liveTransform, zoomBy, zoomToPoints, revealPoint } = controls;
   const handles = useDragHandles(props, shapes, viewport);
   const input = useMapInput(props, { imageSize, nodes, shapes, lines, markers }, controls);
@@ -94,7 +94,7 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
                   isMuted={props.isMuted}
                   passageAppearances={props.passageAppearances}
                   draggablePassageId={props.draggablePassageId}
-                  labelObstacles={labelObstacles}
+                  labelObstacles={obstacles}
                 />
               </MovingSurvey>
               {props.onDragEnd && (
@@ -124,13 +124,15 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
         }
         notice={
           missingImageUri === cave.imageUri && (
-            <Banner tone="warning" message="The survey image can’t be shown" />
+            <Banner
+              tone="warning"
+              message="The survey image can’t be shown."
+              style={styles.notice}
+            />
           )
         }
         onFit={controls.zoomToFit}
-        onGroupLayout={(name, bounds) =>
-          setControlBounds(current => ({ ...current, [name]: bounds }))
-        }
+        onCornerLayout={setCornerSize}
       />
       {viewport && props.hasMagnifier && (
         <Magnifier
@@ -147,5 +149,6 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', backgroundColor: MAP_COLORS.margin },
+  notice: { width: 290, maxWidth: '100%' },
   content: { flex: 1, pointerEvents: 'none' },
 });

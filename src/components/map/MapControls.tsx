@@ -3,13 +3,12 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import type { Bounds, Insets } from '../../lib/map/types';
+import type { Insets, Size } from '../../lib/map/types';
 import { SPACING } from '../../styles/theme';
 import { MapButton, MapControlSizeContext } from './MapButton';
 import { CustomLegend, StandardLegend } from './MapLegend';
 import type { CaveMapViewProps } from './types';
-
-const CONTROL_MARGIN_DP = 10;
+import { CONTROL_MARGIN_DP, type ControlCorner } from './useControlLayout';
 
 interface MapControlsProps extends Pick<
   CaveMapViewProps,
@@ -21,8 +20,7 @@ interface MapControlsProps extends Pick<
   scale: ReactNode;
   notice: ReactNode;
   onFit: () => void;
-  /** Reports the area that a group of controls covers, in dp from the map's top left corner. */
-  onGroupLayout: (groupName: string, bounds: Bounds) => void;
+  onCornerLayout: (corner: ControlCorner, size: Size) => void;
 }
 
 /** Everything that floats over the map. Touches between the controls reach the map. */
@@ -36,35 +34,26 @@ export function MapControls({
   scale,
   notice,
   onFit,
-  onGroupLayout,
+  onCornerLayout,
 }: MapControlsProps): ReactElement {
   const [isLegendOpen, setIsLegendOpen] = useState(false);
 
-  function reportLayout(groupName: string): (event: LayoutChangeEvent) => void {
-    return ({ nativeEvent: { layout } }) => {
-      const minX = insets.left + CONTROL_MARGIN_DP + layout.x;
-      const minY = insets.top + CONTROL_MARGIN_DP + layout.y;
-      onGroupLayout(groupName, {
-        minX,
-        minY,
-        maxX: minX + layout.width,
-        maxY: minY + layout.height,
-      });
-    };
+  function reportLayout(corner: ControlCorner): (event: LayoutChangeEvent) => void {
+    return ({ nativeEvent }) => onCornerLayout(corner, nativeEvent.layout);
   }
 
   return (
     <MapControlSizeContext value={controlSize}>
       <View style={[styles.area, insets]}>
-        <View style={[styles.column, styles.left]} onLayout={reportLayout('left')}>
+        <View style={[styles.column, styles.left]} onLayout={reportLayout('topLeft')}>
           {leftControls}
         </View>
-        <View style={styles.notice}>{notice}</View>
-        <View style={styles.bottom} onLayout={reportLayout('bottom')}>
+        <View style={styles.bottom} onLayout={reportLayout('bottomLeft')}>
           {scale}
+          {notice}
           {legend && <CustomLegend {...legend} />}
         </View>
-        <View style={[styles.column, styles.right]} onLayout={reportLayout('right')}>
+        <View style={[styles.column, styles.right]} onLayout={reportLayout('topRight')}>
           {rightControls}
           <MapButton icon={Maximize} label="Fit map to screen" onPress={onFit} />
           {hasStandardLegend && !legend && (
@@ -91,7 +80,6 @@ const styles = StyleSheet.create({
   },
   left: { left: 0, flexWrap: 'wrap' },
   right: { right: 0, flexWrap: 'wrap-reverse' },
-  notice: { marginHorizontal: 60, pointerEvents: 'none' },
   bottom: {
     position: 'absolute',
     left: 0,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { placeNodes } from '../../lib/map/nodeScene';
-import { cullPassageShapes } from '../../lib/map/passageScene';
+import { cullPassageShapes, placePassageSigns } from '../../lib/map/passageScene';
 import type { PassageShape } from '../../lib/map/passageShapes';
 import { projectPoint } from '../../lib/map/transform';
 import type { Bounds, MapViewport } from '../../lib/map/types';
@@ -48,16 +48,20 @@ export const MapDrawing = memo(function CaveDrawing({
   const style = useMapStyle();
   const visibleShapes = useMemo(() => cullPassageShapes(shapes, viewport), [shapes, viewport]);
   const placedNodes = useMemo(
-    () => placeNodes(nodes, visibleShapes, viewport),
-    [nodes, visibleShapes, viewport],
+    () => placeNodes(nodes, visibleShapes, viewport, markers),
+    [nodes, visibleShapes, viewport, markers],
+  );
+  const signs = useMemo(
+    () => placePassageSigns(visibleShapes, viewport),
+    [visibleShapes, viewport],
   );
   const passageLayer = useMemo(
     () => buildPassageLayer(visibleShapes, viewport, style, { isMuted, passageAppearances }),
     [visibleShapes, viewport, style, isMuted, passageAppearances],
   );
   const symbolLayer = useMemo(
-    () => buildSymbolLayer(visibleShapes, placedNodes, viewport, style),
-    [visibleShapes, placedNodes, viewport, style],
+    () => buildSymbolLayer(signs, placedNodes, style),
+    [signs, placedNodes, style],
   );
   const lineLayer = useMemo(
     () => buildLineLayer(lines ?? [], viewport, style),
@@ -87,7 +91,10 @@ export const MapDrawing = memo(function CaveDrawing({
         <MapLabels
           nodes={placedNodes}
           markers={placedMarkers}
-          size={viewport.size}
+          signs={signs}
+          shapes={visibleShapes}
+          lines={lines}
+          viewport={viewport}
           obstacles={labelObstacles}
         />
       )}

@@ -1,11 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 
-import { getSizeBounds } from '../../lib/map/bounds';
+import { createBoundsAround, getSizeBounds } from '../../lib/map/bounds';
 import { LABEL_LINE_HEIGHT_EM, LABEL_PADDING_DP, placeLabels } from '../../lib/map/labels';
 import type { PlacedNode } from '../../lib/map/nodeScene';
+import { createCoverageEstimator } from '../../lib/map/occupancyGrid';
+import type { PassageSigns } from '../../lib/map/passageScene';
+import type { PassageShape } from '../../lib/map/passageShapes';
 import { insetBounds } from '../../lib/map/transform';
-import type { Bounds, MapMarker, Size } from '../../lib/map/types';
+import type { Bounds, MapLine, MapMarker, MapViewport } from '../../lib/map/types';
 import { FONTS, MAX_FONT_SCALE } from '../../styles/theme';
 import { isHalo } from './layers';
 import { useMapStyle } from './useMapStyle';
@@ -14,28 +17,45 @@ import { useMapStyle } from './useMapStyle';
 
 const LABEL_FONT_SIZE_DP = 13;
 const EDGE_MARGINS = { top: 4, right: 4, bottom: 4, left: 4 };
+const SIGN_RADIUS_DP = 8;
+/** With more passages on screen, every position hides some, so none is worth the search. */
+const MAX_AVOIDED_PASSAGE_COUNT = 150;
 const MARKER_TEXT_BOX_DP = 28;
 
 interface MapLabelsProps {
   nodes: readonly PlacedNode[];
   /** Positions are in dp. */
   markers: readonly MapMarker[];
-  size: Size;
+  signs: PassageSigns;
+  shapes: readonly PassageShape[];
+  lines: readonly MapLine[] | undefined;
+  viewport: MapViewport;
   obstacles: readonly Bounds[];
 }
 
 export const MapLabels = memo(function NodeLabels({
   nodes,
   markers,
-  size,
+  signs,
+  shapes,
+  lines = [],
+  viewport,
   obstacles,
 }: MapLabelsProps): ReactElement {
   const { colors } = useMapStyle();
   const fontSize = LABEL_FONT_SIZE_DP * Math.min(MAX_FONT_SCALE, PixelRatio.getFontScale());
+  const polylines = shapes.length > MAX_AVOIDED_PASSAGE_COUNT ? [] : [...shapes, ...lines];
+  const signBoxes = [...signs.arrows, ...signs.impassablePositions].map(position =>
+    createBoundsAround(position, SIGN_RADIUS_DP),
+  );
   const labels = placeLabels(nodes, {
     fontSizeDp: fontSize,
-    area: insetBounds(getSizeBounds(size), EDGE_MARGINS),
-    obstacles,
+    area: insetBounds(getSizeBounds(viewport.size), EDGE_MARGINS),
+    obstacles: [...obstacles, ...signBoxes],
+    estimateCoverage: createCoverageEstimator(
+      polylines.map(({ points }) => points),
+      viewport,
+    ),
     pinPositions: markers.filter(marker => !isHalo(marker) && marker.kind !== 'dot'),
   });
   const textStyle = {

@@ -26,8 +26,8 @@ const STANDARD_ENTRIES: { label: string; symbol: ReactNode }[] = [
   { label: 'Low flood risk', symbol: <PassageSwatch type="walk" floodRisk="low" /> },
   { label: 'High flood risk', symbol: <PassageSwatch type="walk" floodRisk="high" /> },
   { label: 'Impassable', symbol: <PassageSwatch type="walk" isImpassable /> },
-  { label: 'Refuge', symbol: <NodeSymbol type="junction" isRefuge /> },
   ...NODE_TYPES.map(type => ({ label: NODE_TYPE_NAMES[type], symbol: <NodeSymbol type={type} /> })),
+  { label: 'Refuge', symbol: <NodeSymbol type="junction" isRefuge /> },
 ];
 
 interface StandardLegendProps {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { FloodRisk, PassageType } from '../../lib/cave/types';
-import { buildArrowData } from '../../lib/map/pathData';
 import { paintArrows, paintLine, paintSymbols } from './layers';
 import { getPassagePaints } from './paints';
 import { LINE_SWATCH_CENTER, LINE_SWATCH_DATA, LINE_SWATCH_SIZE, Swatch } from './Swatch';
@@ -24,7 +23,7 @@ export function PassageSwatch({
   const style = useMapStyle();
   const paths = [
     ...paintLine('swatch', LINE_SWATCH_DATA, getPassagePaints(type, floodRisk, style)),
-    ...paintArrows(isOneWay ? buildArrowData(LINE_SWATCH_CENTER, 0) : '', style),
+    ...paintArrows(isOneWay ? [{ ...LINE_SWATCH_CENTER, angleRad: 0 }] : [], style),
     ...paintSymbols('impassable', isImpassable ? [LINE_SWATCH_CENTER] : [], style),
   ];
   return <Swatch size={LINE_SWATCH_SIZE} paths={paths} />;

@@ -1,9 +1,15 @@
 import type { Passage, Point } from '../../lib/cave/types';
 import { containsPoint } from '../../lib/map/bounds';
 import { NODE_SYMBOL_KINDS, type PlacedNode } from '../../lib/map/nodeScene';
-import { groupPassages, placePassageSigns } from '../../lib/map/passageScene';
+import { groupPassages, type PassageSigns } from '../../lib/map/passageScene';
 import type { PassageShape } from '../../lib/map/passageShapes';
-import { buildLineData, buildSymbolData, CULL_MARGIN_DP } from '../../lib/map/pathData';
+import {
+  buildArrowData,
+  buildLineData,
+  buildSymbolData,
+  CULL_MARGIN_DP,
+  type Arrow,
+} from '../../lib/map/pathData';
 import { getVisibleBounds, projectPoint } from '../../lib/map/transform';
 import {
   LINE_KINDS,
@@ -61,7 +67,8 @@ export function paintSymbols(
   }));
 }
 
-export function paintArrows(data: string, { colors }: MapStyle): PaintedPath[] {
+export function paintArrows(arrows: readonly Arrow[], { colors }: MapStyle): PaintedPath[] {
+  const data = arrows.map(buildArrowData).join('');
   const paint = { fill: colors.ink, stroke: colors.casing, strokeWidth: 1.5 };
   return data ? [{ key: 'arrows', data, paint }] : [];
 }
@@ -100,14 +107,12 @@ export function buildPassageLayer(
 
 /** The arrows, the impassable signs and the nodes, which a route must not cover. */
 export function buildSymbolLayer(
-  shapes: readonly PassageShape[],
+  { arrows, impassablePositions }: PassageSigns,
   placedNodes: readonly PlacedNode[],
-  viewport: MapViewport,
   style: MapStyle,
 ): PaintedPath[] {
-  const { arrowData, impassablePositions } = placePassageSigns(shapes, viewport);
   return [
-    ...paintArrows(arrowData, style),
+    ...paintArrows(arrows, style),
     ...paintSymbols('impassable', impassablePositions, style),
     ...NODE_SYMBOL_KINDS.flatMap(kind => {
       const positions = placedNodes.filter(node => node.kind === kind).map(node => node.position);

@@ -31,7 +31,7 @@ export const LINE_PAINT_ORDER = ['band', 'casing', 'core', 'inlay'] as const;
 
 const PASSAGE_WIDTH_DP = 3;
 const CASING_WIDTH_DP = 6;
-const BAND_WIDTH_DP = 12;
+const BAND_WIDTH_DP = 13;
 const ROUTE_WIDTH_DP = 5.5;
 const ROUTE_CASING_WIDTH_DP = 9;
 

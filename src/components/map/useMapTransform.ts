@@ -17,12 +17,15 @@ import type { Bounds, Insets, MapTransform, MapViewport, Size } from '../../lib/
 const ANIMATION_DURATION_MS = 250;
 /** Room for labels above, the controls on the right and the scale bar below. */
 const FIT_PADDING: Insets = { top: 44, right: 80, bottom: 60, left: 36 };
+const FOOTER_GAP_DP = 24;
 
 interface MapTransformOptions {
   imageSize: Size;
   /** Null until the map is laid out. */
   size: Size | null;
   insets: Insets;
+  /** The height of the scale bar and whatever is stacked with it. */
+  footerHeight: number;
   nodes: readonly Point[];
   fitPoints: readonly Point[] | undefined;
 }
@@ -47,7 +50,7 @@ export interface MapTransformControls {
 type FitTarget = 'default' | Bounds | null;
 
 export function useMapTransform(options: MapTransformOptions): MapTransformControls {
-  const { imageSize, size, nodes, fitPoints } = options;
+  const { imageSize, size, footerHeight, nodes, fitPoints } = options;
   const { top, right, bottom, left } = options.insets;
   const liveTransform = useSharedValue<MapTransform>({ scale: 1, offsetX: 0, offsetY: 0 });
   const [transform, setTransform] = useState<MapTransform | null>(null);
@@ -57,7 +60,8 @@ export function useMapTransform(options: MapTransformOptions): MapTransformContr
     const area = getSizeBounds(size ?? imageSize);
     return { imageSize, clearArea: insetBounds(area, { top, right, bottom, left }) };
   }, [imageSize, size, top, right, bottom, left]);
-  const paddedArea = insetBounds(limits.clearArea, FIT_PADDING);
+  const bottomPadding = Math.max(FIT_PADDING.bottom, Math.round(footerHeight) + FOOTER_GAP_DP);
+  const paddedArea = insetBounds(limits.clearArea, { ...FIT_PADDING, bottom: bottomPadding });
 
   function moveTo(target: MapTransform): void {
     // The overlay is drawn for the destination at once, and the animation carries it there.
@@ -91,7 +95,7 @@ export function useMapTransform(options: MapTransformOptions): MapTransformContr
     () => (fitPoints?.length ? JSON.stringify(computeBounds(fitPoints)) : ''),
     [fitPoints],
   );
-  useLayoutEffect(() => fitTo(fitTarget.current), [fitTo, limits, fitPointsKey]);
+  useLayoutEffect(() => fitTo(fitTarget.current), [fitTo, limits, bottomPadding, fitPointsKey]);
 
   const keepTransform = useLatestCallback((userTransform: MapTransform) => {
     fitTarget.current = null;

@@ -1,12 +1,12 @@
 import { getNodeName } from '../cave/names';
 import type { Point } from '../cave/types';
-import { containsBounds, createBoundsAround, intersectsBounds } from './bounds';
+import { computeBounds, containsBounds, createBoundsAround, intersectsBounds } from './bounds';
 import { NODE_SYMBOL_KINDS, type NodeSymbolKind, type PlacedNode } from './nodeScene';
 import type { Bounds } from './types';
 
-const MAX_LABEL_COUNT = 30;
+const MAX_LABEL_COUNT = 24;
 /** Bounds the work on a map that has thousands of labelled nodes. */
-const MAX_CANDIDATE_COUNT = 120;
+const MAX_CANDIDATE_COUNT = 60;
 export const LABEL_PADDING_DP = 4;
 export const LABEL_LINE_HEIGHT_EM = 1.3;
 const LABEL_GAP_DP = 2;
@@ -31,6 +31,8 @@ export interface LabelLayout {
   area: Bounds;
   /** Areas that labels avoid, in dp. */
   obstacles: readonly Bounds[];
+  /** Estimates how much of the passages a box would hide. */
+  estimateCoverage: (box: Bounds) => number;
   /** The positions of pins in dp. A node beneath a pin is always named, and first. */
   pinPositions: readonly Point[];
 }
@@ -54,7 +56,7 @@ function estimateWidthDp(text: string, fontSizeDp: number): number {
   return widthEm * fontSizeDp + 2 * LABEL_PADDING_DP;
 }
 
-/** Returns the boxes above, below, right and left of a symbol, in order of preference. */
+/** Returns the boxes around a symbol, in order of preference. */
 function listCandidateBoxes(
   { x, y }: Point,
   symbolRadiusDp: number,
@@ -72,10 +74,17 @@ function listCandidateBoxes(
     { x: centerX, y: y + clearance + halfHeight },
     { x: x + clearance + halfWidth, y },
     { x: x - clearance - halfWidth, y },
+    { x: x + halfWidth, y: y - clearance - halfHeight },
+    { x: x - halfWidth, y: y - clearance - halfHeight },
+    { x: x + halfWidth, y: y + clearance + halfHeight },
+    { x: x - halfWidth, y: y + clearance + halfHeight },
   ].map(center => createBoundsAround(center, halfWidth, halfHeight));
 }
 
-/** Names the nodes in order of importance, and drops each label that has no free position. */
+/**
+ * Names the nodes in order of importance. Each label takes the free position that hides least, and
+ * is dropped if it has none.
+ */
 export function placeLabels(nodes: readonly PlacedNode[], layout: LabelLayout): PlacedLabel[] {
   const symbols = nodes.map(({ node, kind, position }) => {
     const isPinned = layout.pinPositions.some(({ x, y }) => x === position.x && y === position.y);
@@ -99,12 +108,22 @@ export function placeLabels(nodes: readonly PlacedNode[], layout: LabelLayout): 
   const labels: PlacedLabel[] = [];
   for (const { node, position, radiusDp } of candidates) {
     const text = getNodeName(node);
-    const box = listCandidateBoxes(position, radiusDp, text, layout).find(
-      candidate =>
-        containsBounds(layout.area, candidate) &&
-        !occupiedBoxes.some(occupied => intersectsBounds(occupied, candidate)),
+    const boxes = listCandidateBoxes(position, radiusDp, text, layout);
+    const reach = computeBounds(
+      boxes.flatMap(({ minX, minY, maxX, maxY }) => [
+        { x: minX, y: minY },
+        { x: maxX, y: maxY },
+      ]),
     );
-    if (box) {
+    const nearbyBoxes = occupiedBoxes.filter(occupied => intersectsBounds(occupied, reach));
+    const freeBoxes = boxes.filter(
+      box =>
+        containsBounds(layout.area, box) &&
+        !nearbyBoxes.some(occupied => intersectsBounds(occupied, box)),
+    );
+    if (freeBoxes.length > 0) {
+      const coverages = freeBoxes.map(layout.estimateCoverage);
+      const box = freeBoxes[coverages.indexOf(Math.min(...coverages))];
       occupiedBoxes.push(box);
       labels.push({ nodeId: node.id, text, box });
     }

@@ -3,7 +3,7 @@ import type { Passage, Point } from '../cave/types';
 import { containsPoint, intersectsBounds } from './bounds';
 import { createCellClaimer } from './occupancyGrid';
 import { measureExtentPx, type PassageShape } from './passageShapes';
-import { buildArrowData, buildLineData, CULL_MARGIN_DP } from './pathData';
+import { buildLineData, CULL_MARGIN_DP, type Arrow } from './pathData';
 import { getVisibleBounds, projectPoint } from './transform';
 import type { MapViewport } from './types';
 
@@ -58,7 +58,7 @@ export function groupPassages(
 }
 
 export interface PassageSigns {
-  arrowData: string;
+  arrows: Arrow[];
   /** In dp. */
   impassablePositions: Point[];
 }
@@ -72,7 +72,7 @@ export function placePassageSigns(
   const visibleBounds = getVisibleBounds(viewport, CULL_MARGIN_DP);
   const claimArrowCell = createCellClaimer(SIGN_CELL_DP);
   const claimImpassableCell = createCellClaimer(SIGN_CELL_DP);
-  const signs: PassageSigns = { arrowData: '', impassablePositions: [] };
+  const signs: PassageSigns = { arrows: [], impassablePositions: [] };
   for (const { passage, points } of shapes) {
     if (!passage.oneWay && !passage.isImpassable) {
       continue;
@@ -95,7 +95,7 @@ export function placePassageSigns(
         const halfArrowPx = MIN_ARROW_PASSAGE_DP / 2 / transform.scale;
         const tail = getPointAlongPolyline(points, distancePx - halfArrowPx);
         const tip = getPointAlongPolyline(points, distancePx + halfArrowPx);
-        signs.arrowData += buildArrowData(position, Math.atan2(tip.y - tail.y, tip.x - tail.x));
+        signs.arrows.push({ ...position, angleRad: Math.atan2(tip.y - tail.y, tip.x - tail.x) });
       }
     }
   }

@@ -8,7 +8,7 @@ export const CULL_MARGIN_DP = 24;
 const MIN_SEGMENT_DP = 1;
 
 /** Formats a position in dp, to a tenth, for SVG path data. */
-export function formatPosition(x: number, y: number): string {
+function formatPosition(x: number, y: number): string {
   return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 }
 
@@ -64,8 +64,13 @@ const ARROW_VERTICES: readonly Point[] = [
   { x: -6, y: -7 },
 ];
 
-/** Returns a closed arrowhead at `position` (dp); `angleRad` is clockwise from +x. */
-export function buildArrowData(position: Point, angleRad: number): string {
+/** A position in dp. */
+export interface Arrow extends Point {
+  /** Clockwise from +x. */
+  angleRad: number;
+}
+
+export function buildArrowData({ angleRad, ...position }: Arrow): string {
   const cos = Math.cos(angleRad);
   const sin = Math.sin(angleRad);
   const vertices = ARROW_VERTICES.map(({ x, y }) =>
