@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DataProvider } from './context/DataProvider';
 import { ServicesContext } from './context/ServicesContext';
+import { SurveyCacheProvider } from './context/SurveyCacheContext';
 import { ThemeProvider } from './context/ThemeContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { RootNavigationRef } from './navigation/types';
@@ -23,7 +24,9 @@ export function App({ services, navigationRef }: AppProps): ReactElement {
           <DataProvider>
             <ThemeProvider>
               <LaunchGate>
-                <RootNavigator navigationRef={navigationRef} />
+                <SurveyCacheProvider>
+                  <RootNavigator navigationRef={navigationRef} />
+                </SurveyCacheProvider>
               </LaunchGate>
             </ThemeProvider>
           </DataProvider>
