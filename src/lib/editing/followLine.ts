@@ -1,5 +1,5 @@
 import { measureDistancePx } from '../cave/geometry';
-import type { CaveMap, Point } from '../cave/types';
+import type { Cave, CaveMap, Point } from '../cave/types';
 import { mergeOverlaps } from './mergeOverlaps';
 import { setBendPoints } from './passages';
 import { getEndNodes } from './records';
@@ -13,8 +13,18 @@ export interface FollowRequest {
 
 export interface FollowedLine {
   bendPoints: Point[];
-  /** The greatest distance between two lines that trace this passage. */
-  tolerancePx: number;
+  /** The typical half-width of the drawn passage. */
+  halfWidthPx: number;
+}
+
+const MIN_TOLERANCE_PX = 3;
+/** Stops a wide chamber from absorbing the narrow passages beside it. */
+const MAX_TOLERANCE_PER_IMAGE_EDGE = 0.01;
+
+/** Returns the greatest distance between two lines that trace the same passage. */
+function computeTolerancePx({ imageWidth, imageHeight }: Cave, halfWidthPx: number): number {
+  const maxTolerancePx = MAX_TOLERANCE_PER_IMAGE_EDGE * Math.max(imageWidth, imageHeight);
+  return Math.max(MIN_TOLERANCE_PX, Math.min(halfWidthPx, maxTolerancePx));
 }
 
 /** False once the passage has been deleted, split, bent, moved or given a typed length. */
@@ -37,5 +47,5 @@ export function followLine(caveMap: CaveMap, request: FollowRequest, line: Follo
     return caveMap;
   }
   const bent = setBendPoints(caveMap, request.passageId, line.bendPoints);
-  return mergeOverlaps(bent, request.passageId, line.tolerancePx);
+  return mergeOverlaps(bent, request.passageId, computeTolerancePx(caveMap.cave, line.halfWidthPx));
 }

@@ -1,6 +1,6 @@
 import type { CaveMap } from '../../cave/types';
 import { findBrokenRoutes } from '../../routing';
-import type { Editor } from './types';
+import type { Editor, Notice } from './types';
 
 /** Returns the names of the routes that are valid in `before` and broken in `after`. */
 export function findNewlyBrokenRouteNames(before: CaveMap, after: CaveMap): string[] {
@@ -11,26 +11,16 @@ export function findNewlyBrokenRouteNames(before: CaveMap, after: CaveMap): stri
 
 function formatBrokenRoutes([firstName, ...otherNames]: string[]): string {
   return otherNames.length === 0
-    ? `The route “${firstName}” is now broken.`
-    : `“${firstName}” and ${otherNames.length} more of your routes are now broken.`;
+    ? `The route “${firstName}” is now broken. Undo mends it.`
+    : `“${firstName}” and ${otherNames.length} more of your routes are now broken. Undo mends them.`;
 }
 
-/** Applies `edited`, with a warning if it breaks a route and otherwise with `message`, if given. */
-export function applyWithRouteCheck(editor: Editor, edited: CaveMap, message?: string): Editor {
+/** Applies `edited`, with a warning if it breaks a route and otherwise with `message`. */
+export function applyWithRouteCheck(editor: Editor, edited: CaveMap, message: string): Editor {
   const routeNames = findNewlyBrokenRouteNames(editor.caveMap, edited);
-  const isBreaking = routeNames.length > 0;
-  const noticeMessage = isBreaking ? formatBrokenRoutes(routeNames) : message;
-  return {
-    caveMap: edited,
-    state: {
-      ...editor.state,
-      notice: noticeMessage
-        ? {
-            tone: isBreaking ? 'warning' : 'info',
-            message: noticeMessage,
-            action: { kind: 'undo' },
-          }
-        : null,
-    },
-  };
+  const notice: Notice =
+    routeNames.length > 0
+      ? { tone: 'warning', message: formatBrokenRoutes(routeNames) }
+      : { tone: 'info', message };
+  return { caveMap: edited, state: { ...editor.state, notice } };
 }

@@ -11,12 +11,21 @@ import { applyWithRouteCheck } from './brokenRoutes';
 import { confirmDeletion, requestDeletion } from './deleteTool';
 import { applyDrag, deleteTappedBend, editTarget } from './editTool';
 import { cancelFollow, completeFollow, declineFollow } from './followQueue';
-import { EMPTY_SELECTION, getSelectedPassages, selectPassages, updateState } from './state';
+import {
+  EMPTY_SELECTION,
+  getSelectedPassages,
+  selectNode,
+  selectPassages,
+  updateState,
+} from './state';
 import { findTapTargets } from './tapTargets';
 import type { Editor, EditorAction, TapTarget } from './types';
 
-type FollowResultAction = Extract<EditorAction, { type: 'completeFollow' | 'declineFollow' }>;
-type UserAction = Exclude<EditorAction, FollowResultAction>;
+/** An action that closes the open sheet and clears the notice. */
+type UserAction = Exclude<
+  EditorAction,
+  { type: 'completeFollow' | 'declineFollow' | 'clearNotice' }
+>;
 
 function applyTool(editor: Editor, target: TapTarget): Editor {
   const { tool, editMode } = editor.state;
@@ -85,7 +94,8 @@ function reduceUserAction(editor: Editor, action: UserAction): Editor {
       return replaceMap(convertNodeToBend(caveMap, action.nodeId));
     case 'savePassage': {
       const oriented = action.isReversed ? reversePassage(caveMap, action.passageId) : caveMap;
-      return applyWithRouteCheck(editor, updatePassage(oriented, action.passageId, action.details));
+      const updated = updatePassage(oriented, action.passageId, action.details);
+      return applyWithRouteCheck(editor, updated, 'Changed the passage.');
     }
     case 'restyleSelection': {
       const passageIds = getSelectedPassages(editor).map(({ id }) => id);
@@ -99,6 +109,10 @@ function reduceUserAction(editor: Editor, action: UserAction): Editor {
       const selection = selectPassages([action.passageId]);
       return updateState(editor, { tool: 'edit', editMode: 'move', chain: [], selection });
     }
+    case 'showNode': {
+      const selection = selectNode(action.nodeId);
+      return updateState(editor, { tool: 'edit', editMode: 'details', chain: [], selection });
+    }
     case 'straightenPassage':
       return replaceMap(setBendPoints(caveMap, action.passageId, []));
     case 'revertFollow':
@@ -111,8 +125,6 @@ function reduceUserAction(editor: Editor, action: UserAction): Editor {
       return updateState(editor, { sheet: action.sheet });
     case 'clearSelection':
       return updateState(editor, deselected);
-    case 'clearNotice':
-      return editor;
     case 'finish':
       return updateState(editor, { isFinishing: true });
   }
@@ -125,6 +137,9 @@ export function reduceEditor(editor: Editor, action: EditorAction): Editor {
   }
   if (action.type === 'declineFollow') {
     return declineFollow(editor, action.request, action.message);
+  }
+  if (action.type === 'clearNotice') {
+    return updateState(editor, { notice: null, isFinishing: false });
   }
   const cleared = updateState(editor, { sheet: null, notice: null, isFinishing: false });
   try {

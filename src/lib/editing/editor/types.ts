@@ -45,9 +45,7 @@ export type EditorSheet =
   | { kind: 'sump' | 'restyle' | 'menu' | 'help' | 'search' };
 
 export type NoticeAction =
-  | { kind: 'undo' }
-  | { kind: 'straighten'; straightMap: CaveMap }
-  | { kind: 'adjust'; passageId: string };
+  { kind: 'straighten'; straightMap: CaveMap } | { kind: 'adjust'; passageId: string };
 
 /** The outcome of the last action. The next action clears it. */
 export interface Notice {
@@ -95,6 +93,7 @@ export type EditorAction =
   | { type: 'savePassage'; passageId: string; details: PassageDetails; isReversed: boolean }
   | { type: 'restyleSelection'; restyle: Restyle }
   | { type: 'adjustPassage'; passageId: string }
+  | { type: 'showNode'; nodeId: string }
   | { type: 'straightenPassage'; passageId: string }
   | { type: 'revertFollow'; straightMap: CaveMap }
   | { type: 'confirmDeletion'; target: RecordTarget }

@@ -54,10 +54,11 @@ export function buildEditorLayers(editor: Editor): EditorLayers {
 
 function getDrawingHint(editor: Editor): string {
   const chainEnd = getChainEnd(editor);
+  const { style } = editor.state;
   if (!chainEnd) {
-    return 'Tap where the passage starts';
+    return `Tap where the ${style.isImpassable ? 'sump' : style.type} starts`;
   }
-  if (editor.state.style.type === 'pitch') {
+  if (style.type === 'pitch') {
     return 'Tap the other end, or here if it is vertical';
   }
   if (editor.state.vertexKind === 'station') {

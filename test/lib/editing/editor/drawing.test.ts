@@ -135,7 +135,7 @@ describe('pitches', () => {
 describe('the follow queue', () => {
   const queued = applyInputs(EMPTY, [0, 0], [200, 0], [400, 0]);
   const [first, second] = queued.state.followQueue;
-  const line = { bendPoints: buildPoints([100, 80]), tolerancePx: 5 };
+  const line = { bendPoints: buildPoints([100, 80]), halfWidthPx: 5 };
 
   test('quick taps are saved as straight lines and queued in order', () => {
     expect([first.passageId, second.passageId]).toEqual(

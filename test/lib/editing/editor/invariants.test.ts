@@ -40,7 +40,7 @@ function completePendingStep(editor: Editor, x: number, y: number): Editor {
   }
   if (followQueue.length > 0) {
     const [request] = followQueue;
-    const line = { bendPoints: [{ x, y }], tolerancePx: 8 };
+    const line = { bendPoints: [{ x, y }], halfWidthPx: 8 };
     return applyInputs(
       { ...editor, caveMap: followLine(editor.caveMap, request, line) },
       { type: 'completeFollow', request, straightMap: editor.caveMap },
@@ -163,7 +163,7 @@ test('the two ends of a followed line stay connected', () => {
       for (const request of state.followQueue) {
         const passage = caveMap.passages.find(({ id }) => id === request.passageId);
         if (passage) {
-          const followed = followLine(caveMap, request, { bendPoints: [bend], tolerancePx: 8 });
+          const followed = followLine(caveMap, request, { bendPoints: [bend], halfWidthPx: 8 });
           const path = planRoute(buildCaveGraph(followed.nodes, followed.passages), {
             ...buildRoute([passage.fromNodeId, passage.toNodeId]),
           });

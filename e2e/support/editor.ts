@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+import { createSampleCaveMap } from '../../dev/sample/sampleCave';
+import type { CaveMap } from '../../src/lib/cave/types';
+import { expect } from './fixtures';
+import type { Preview } from './Preview';
+
+const FOLLOW_TIMEOUT_MS = 60_000;
+
+export async function openEditor(
+  preview: Preview,
+  caveMap: CaveMap = createSampleCaveMap(),
+): Promise<void> {
+  await preview.open({ caveMaps: [caveMap] });
+  await preview.tapButton(caveMap.cave.name);
+  await preview.tapButton('Edit map');
+}
+
+/** Opens the editor on the sample's survey drawing, with nothing traced. */
+export async function openUntracedEditor(page: Page, preview: Preview): Promise<void> {
+  const sample = createSampleCaveMap();
+  await openEditor(preview, sample);
+  const image = page.getByTestId('map-survey').locator('img').last();
+  const imageUri = await image.evaluate(async ({ src }: HTMLImageElement) => {
+    const reader = new FileReader();
+    reader.readAsDataURL(await (await fetch(src)).blob());
+    await new Promise(resolve => reader.addEventListener('load', resolve));
+    return String(reader.result);
+  });
+  await preview.open({
+    caveMaps: [{ cave: sample.cave, nodes: [], passages: [], routes: [] }],
+    imageUris: { [sample.cave.id]: imageUri },
+  });
+  await preview.tapButton(sample.cave.name);
+}
+
+/** Taps a tool or a chip. */
+export async function tapRadio(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).last().tap();
+}
+
+export async function waitUntilFollowed(page: Page): Promise<void> {
+  await expect(page.getByRole('progressbar')).toBeHidden({ timeout: FOLLOW_TIMEOUT_MS });
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { CaveMap } from '../../../lib/cave/types';
+import { getRecord } from '../../../lib/editing';
+import { describeTarget, type RecordTarget } from '../../../lib/editing/editor';
+import type { LengthUnit } from '../../../lib/units';
+import { AppText } from '../../common/AppText';
+import { ListRow } from '../../common/ListRow';
+import { Sheet } from '../../common/Sheet';
+import { NodeSymbol } from '../../map/NodeSymbol';
+import { PassageSwatch } from '../../map/PassageSwatch';
+
+/** Zoomed out on a large cave, one tap can cover hundreds of records. */
+const MAX_CHOICE_COUNT = 12;
+
+interface ChooserSheetProps {
+  caveMap: CaveMap;
+  targets: RecordTarget[];
+  unit: LengthUnit;
+  onChoose: (target: RecordTarget) => void;
+  onClose: () => void;
+}
+
+export function ChooserSheet({
+  caveMap,
+  targets,
+  unit,
+  onChoose,
+  onClose,
+}: ChooserSheetProps): ReactElement {
+  function renderSymbol(target: RecordTarget): ReactElement {
+    if (target.kind === 'node') {
+      const { type, isRefuge } = getRecord(caveMap.nodes, target.nodeId);
+      return <NodeSymbol type={type} isRefuge={isRefuge} />;
+    }
+    const { type, floodRisk, isImpassable } = getRecord(caveMap.passages, target.passageId);
+    return <PassageSwatch type={type} floodRisk={floodRisk} isImpassable={isImpassable} />;
+  }
+
+  return (
+    <Sheet title="Which one?" onClose={onClose}>
+      <View>
+        {targets.slice(0, MAX_CHOICE_COUNT).map(target => (
+          <ListRow
+            key={target.kind === 'node' ? target.nodeId : target.passageId}
+            {...describeTarget(caveMap, target, unit)}
+            leading={renderSymbol(target)}
+            onPress={() => onChoose(target)}
+          />
+        ))}
+      </View>
+      {targets.length > MAX_CHOICE_COUNT && (
+        <AppText variant="caption" color="textSecondary">
+          There are {targets.length - MAX_CHOICE_COUNT} more here. Zoom in to reach them.
+        </AppText>
+      )}
+    </Sheet>
+  );
+}

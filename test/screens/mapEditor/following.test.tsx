@@ -1,0 +1,140 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { projectOntoPolyline } from '../../../src/lib/cave/geometry';
+import type { PixelBuffer } from '../../../src/services/images';
+import { buildPoints } from '../../lib/editing/drawnCave';
+import { buildCave, buildCaveMap } from '../../support/caveBuilders';
+import { tapMapQuickly } from '../../support/mapGestures';
+import { finishFollowing, openEditor } from '../../support/openEditor';
+import { pressControl } from '../../support/renderApp';
+
+jest.useFakeTimers();
+
+const IMAGE_EDGE_PX = 500;
+const METRES_PER_PIXEL = 0.1;
+/** A passage that turns one corner, 700 px long, with a side passage from its first leg. */
+const [ENTRANCE, CORNER, FAR_END] = buildPoints([60, 80], [420, 80], [420, 420]);
+const [FORK, SIDE_END] = buildPoints([240, 80], [240, 320]);
+const BLANK_PAPER = { x: 70, y: 430 };
+
+function drawSurvey(): PixelBuffer {
+  const data = new Uint8Array(IMAGE_EDGE_PX ** 2 * 4).fill(255);
+  for (let index = 0; index < IMAGE_EDGE_PX ** 2; index++) {
+    const point = { x: index % IMAGE_EDGE_PX, y: Math.floor(index / IMAGE_EDGE_PX) };
+    const distancePx = Math.min(
+      projectOntoPolyline([ENTRANCE, CORNER, FAR_END], point).distancePx,
+      projectOntoPolyline([FORK, SIDE_END], point).distancePx,
+    );
+    if (distancePx < 12) {
+      data.set(distancePx < 10 ? [235, 200, 130] : [0, 0, 0], index * 4);
+    }
+  }
+  return { width: IMAGE_EDGE_PX, height: IMAGE_EDGE_PX, data };
+}
+
+const SURVEY_PIXELS = drawSurvey();
+
+async function openForFollowing() {
+  const size = { imageWidth: IMAGE_EDGE_PX, imageHeight: IMAGE_EDGE_PX };
+  const cave = buildCave({ ...size, metresPerPixel: METRES_PER_PIXEL });
+  const app = await openEditor(buildCaveMap({ cave }));
+  app.services.images.pixels = SURVEY_PIXELS;
+  await pressControl('Add passage');
+  return app;
+}
+
+async function followMainPassage() {
+  const app = await openForFollowing();
+  await tapMapQuickly([ENTRANCE, FAR_END]);
+  await finishFollowing();
+  return app;
+}
+
+test('the line between two taps follows the drawn passage', async () => {
+  const [passage] = (await (await followMainPassage()).readSavedMap()).passages;
+  expect(passage.lengthM / 70).toBeCloseTo(1, 1);
+});
+
+test('one tap straightens a followed line', async () => {
+  const app = await followMainPassage();
+  await pressControl('Straighten');
+  expect((await app.readSavedMap()).passages).toMatchObject([{ bendPoints: [] }]);
+});
+
+test('one undo removes a followed line', async () => {
+  const app = await followMainPassage();
+  await pressControl('Undo');
+  expect((await app.readSavedMap()).passages).toEqual([]);
+});
+
+test('a line along an existing passage branches from it', async () => {
+  const app = await followMainPassage();
+  await pressControl('End line');
+  await tapMapQuickly([ENTRANCE, SIDE_END]);
+  await finishFollowing();
+  const { nodes, passages } = await app.readSavedMap();
+  expect([nodes.length, passages.length]).toEqual([4, 3]);
+  expect(Math.abs(nodes[3].x - FORK.x)).toBeLessThan(15);
+});
+
+test('quick taps are all followed, and undoing the last keeps the bends of the first', async () => {
+  const app = await openForFollowing();
+  await tapMapQuickly([SIDE_END, { x: 340, y: 80 }, FAR_END]);
+  await finishFollowing();
+  const readHasBends = async () =>
+    (await app.readSavedMap()).passages.map(passage => passage.bendPoints.length > 0);
+  expect(await readHasBends()).toEqual([true, true]);
+  await pressControl('Undo');
+  expect(await readHasBends()).toEqual([true]);
+});
+
+test('a declined line stays straight and says so', async () => {
+  const app = await openForFollowing();
+  await tapMapQuickly([ENTRANCE, BLANK_PAPER]);
+  await finishFollowing();
+  expect(screen.getByText(/^Couldn’t find .* The line is straight\.$/)).toBeOnTheScreen();
+  expect((await app.readSavedMap()).passages).toMatchObject([{ bendPoints: [] }]);
+});
+
+test('Cancel leaves the line straight', async () => {
+  const app = await openForFollowing();
+  await tapMapQuickly([ENTRANCE, FAR_END]);
+  await pressControl('Cancel following');
+  await act(() => jest.runAllTimersAsync());
+  expect((await app.readSavedMap()).passages).toMatchObject([{ bendPoints: [] }]);
+});
+
+test('Done waits for the lines that are being followed', async () => {
+  const app = await openForFollowing();
+  await tapMapQuickly([ENTRANCE, FAR_END]);
+  await pressControl('Done');
+  await finishFollowing();
+  expect(app.getScreenName()).toBe('CaveOverview');
+  expect((await app.readSavedMap()).passages[0].bendPoints).not.toEqual([]);
+});
+
+test('an unreadable survey leaves the line straight, and the next line tries again', async () => {
+  const app = await openForFollowing();
+  jest.spyOn(app.services.images, 'readPixels').mockRejectedValueOnce(new Error('Decode failed'));
+  await tapMapQuickly([SIDE_END, { x: 340, y: 80 }, FAR_END]);
+  await finishFollowing();
+  await act(() => jest.runAllTimersAsync());
+  expect(screen.getByText(/Couldn’t read the survey/)).toBeOnTheScreen();
+  const { passages } = await app.readSavedMap();
+  expect(passages.map(passage => passage.bendPoints.length > 0)).toEqual([false, true]);
+});
+
+test('the survey is decoded once for all lines', async () => {
+  const app = await openForFollowing();
+  const readPixels = jest.spyOn(app.services.images, 'readPixels');
+  await tapMapQuickly([ENTRANCE, CORNER, FAR_END]);
+  await finishFollowing();
+  expect(readPixels).toHaveBeenCalledTimes(1);
+});
+
+test('Straighten is not offered after a visit to another screen', async () => {
+  const app = await followMainPassage();
+  await pressControl('Compass');
+  await app.pressBackButton();
+  expect(screen.queryByLabelText('Straighten')).toBeNull();
+});
