@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,6 +14,7 @@ import { MapButton } from '../components/map/MapButton';
 import { buildEscapeView } from '../components/mapCheck/escapeView';
 import { EscapeViewPanel } from '../components/mapCheck/EscapeViewPanel';
 import { MapCheckBanner } from '../components/mapCheck/MapCheckBanner';
+import { MapToolsSheet } from '../components/mapCheck/MapToolsSheet';
 import { NoRoutesPanel } from '../components/routes/NoRoutesPanel';
 import { RouteActionSheet } from '../components/routes/RouteActionSheet';
 import { RoutesPanel } from '../components/routes/RoutesPanel';
@@ -45,6 +45,7 @@ function CaveOverview({ caveMap, applyEdit }: ReadyCaveMap): ReactElement {
   const graph = useCaveGraph(caveMap);
   const highlight = useMapHighlight(caveMap, graph);
   const [menuRoute, setMenuRoute] = useState<Route | null>(null);
+  const [isToolMenuOpen, setIsToolMenuOpen] = useState(false);
   const [isEscapeViewOpen, setIsEscapeViewOpen] = useState(false);
   const escapeView = useMemo(
     () => (isEscapeViewOpen ? buildEscapeView(graph, paceMPerMin) : null),
@@ -59,14 +60,14 @@ function CaveOverview({ caveMap, applyEdit }: ReadyCaveMap): ReactElement {
     navigation.navigate('PlanRoute', { caveId, routeId: route?.id });
   }
 
-  function toggleEscapeView(): void {
+  function openEscapeView(): void {
     highlight.clear();
-    setIsEscapeViewOpen(!isEscapeViewOpen);
+    setIsEscapeViewOpen(true);
   }
 
   function renderPanel(): ReactElement {
     if (escapeView) {
-      return <EscapeViewPanel escapeView={escapeView} onClose={toggleEscapeView} />;
+      return <EscapeViewPanel escapeView={escapeView} onClose={() => setIsEscapeViewOpen(false)} />;
     }
     if (routes.length === 0) {
       return (
@@ -82,7 +83,7 @@ function CaveOverview({ caveMap, applyEdit }: ReadyCaveMap): ReactElement {
         routes={routes}
         graph={graph}
         selectedRouteId={highlight.routeId}
-        onSelect={route => highlight.toggleRoute(route)}
+        onSelect={highlight.toggleRoute}
         onNavigate={route => startRoute(caveMap, route)}
         onReplan={openPlanner}
         onOpenMenu={setMenuRoute}
@@ -112,32 +113,26 @@ function CaveOverview({ caveMap, applyEdit }: ReadyCaveMap): ReactElement {
         isMuted={highlight.routeId !== null}
         passageAppearances={escapeView?.passageAppearances}
         insets={{ bottom: PANEL_OVERLAP }}
-        leftControls={
-          <>
-            <MapButton icon={Pencil} label="Edit map" onPress={openEditor} />
-            <MapButton
-              icon={Ruler}
-              label="Scale and north"
-              onPress={() => navigation.navigate('Calibrate', { caveId })}
-            />
-            <MapButton
-              icon={LifeBuoy}
-              label="Escape view"
-              isSelected={isEscapeViewOpen}
-              isDisabled={passages.length === 0}
-              onPress={toggleEscapeView}
-            />
-          </>
-        }
         rightControls={
-          <MapButton
-            icon={Compass}
-            label="Compass"
-            onPress={() => navigation.navigate('Compass')}
-          />
+          <>
+            <MapButton
+              icon={Compass}
+              label="Compass"
+              onPress={() => navigation.navigate('Compass')}
+            />
+            <MapButton icon={Pencil} label="Edit map" onPress={openEditor} />
+            <MapButton icon={Layers} label="Map tools" onPress={() => setIsToolMenuOpen(true)} />
+          </>
         }
       />
       {renderPanel()}
+      {isToolMenuOpen && (
+        <MapToolsSheet
+          onOpenEscapeView={passages.length > 0 ? openEscapeView : undefined}
+          onCalibrate={() => navigation.navigate('Calibrate', { caveId })}
+          onClose={() => setIsToolMenuOpen(false)}
+        />
+      )}
       {menuRoute && (
         <RouteActionSheet
           route={menuRoute}

@@ -54,6 +54,7 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
   const planner = useRoutePlanner(caveMap, savedRoute);
   const stopPicker = useStopPicker(caveMap.nodes, planner);
   const { draft, plan } = planner;
+  const hasBothEnds = draft.startNodeId !== null && draft.endNodeId !== null;
   const path = plan.status === 'found' ? plan.path : null;
   const layers = useMemo(() => buildRouteLayers(caveMap, draft, path), [caveMap, draft, path]);
 
@@ -79,23 +80,21 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
         isMuted={path !== null}
         insets={{ bottom: PANEL_OVERLAP }}
         onTap={stopPicker.handleMapTap}
-        leftControls={
-          layout === 'compact' &&
-          plan.status !== 'needsStart' &&
-          plan.status !== 'needsEnd' && (
-            <MapButton
-              icon={MapPinPlus}
-              label="Add a via point"
-              onPress={() => stopPicker.openList(getNewViaSlot(draft))}
-            />
-          )
-        }
         rightControls={
-          <MapButton
-            icon={Compass}
-            label="Compass"
-            onPress={() => navigation.navigate('Compass')}
-          />
+          <>
+            <MapButton
+              icon={Compass}
+              label="Compass"
+              onPress={() => navigation.navigate('Compass')}
+            />
+            {layout === 'compact' && hasBothEnds && (
+              <MapButton
+                icon={MapPinPlus}
+                label="Add a via point"
+                onPress={() => stopPicker.openList(getNewViaSlot(draft))}
+              />
+            )}
+          </>
         }
       />
       <PlanPanel

@@ -34,7 +34,7 @@ export function EscapeViewPanel({ escapeView, onClose }: EscapeViewPanelProps): 
             Escape view
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            Time to the nearest exit, avoiding high flood risk
+            Time to the nearest exit
           </AppText>
         </View>
         <Button label="Done" variant="soft" size="regular" onPress={onClose} />
@@ -55,8 +55,8 @@ export function EscapeViewPanel({ escapeView, onClose }: EscapeViewPanelProps): 
         </View>
         <AppText variant="captionBold">
           {longestMinutes === null
-            ? 'No passage has a safe way out.'
-            : `The longest safe way out takes ${formatDuration(longestMinutes)}.`}
+            ? 'No way out avoids high flood risk.'
+            : `Up to ${formatDuration(longestMinutes)} out, avoiding high flood risk.`}
           {cutOffLengthM > 0 && ` A flood cuts off ${formatLength(cutOffLengthM, lengthUnit)}.`}
         </AppText>
       </ScrollView>

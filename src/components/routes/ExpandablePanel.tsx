@@ -1,15 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useBackButton } from '../../hooks/useBackButton';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Touchable } from '../common/Touchable';
+import { useIsShortScreen } from './useIsShortScreen';
 
 const SWIPE_DISTANCE_DP = 16;
 
@@ -28,6 +30,11 @@ interface ExpandablePanelProps {
   children: ReactNode;
 }
 
+function BackButtonListener({ onPress }: { onPress: () => void }): null {
+  useBackButton(onPress);
+  return null;
+}
+
 /** A panel beneath the map. A tap or a swipe on its header expands and collapses it. */
 export function ExpandablePanel({
   title,
@@ -41,13 +48,15 @@ export function ExpandablePanel({
   children,
 }: ExpandablePanelProps): ReactElement {
   const styles = useStyles();
+  const expandedStyle = useIsShortScreen() ? styles.coveringMap : styles.expanded;
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-SWIPE_DISTANCE_DP, SWIPE_DISTANCE_DP])
     .onEnd(event => onExpandedChange(event.translationY < 0));
 
   return (
-    <Panel style={[styles.panel, isExpanded && styles.expanded]}>
+    <Panel style={[styles.panel, isExpanded && expandedStyle]}>
+      {isExpanded && <BackButtonListener onPress={() => onExpandedChange(false)} />}
       <GestureDetector gesture={swipe}>
         <View collapsable={false}>
           <View style={styles.grabber} />
@@ -83,7 +92,9 @@ export function ExpandablePanel({
 
 const useStyles = createStyleHook(({ colors }) => ({
   panel: { maxHeight: '62%', paddingTop: 0 },
-  expanded: { maxHeight: '82%' },
+  expanded: { maxHeight: '68%' },
+  // A short screen has no room for both a usable map and a list.
+  coveringMap: { ...StyleSheet.absoluteFill, maxHeight: '100%', marginTop: SPACING.sm },
   grabber: {
     alignSelf: 'center',
     width: 44,

@@ -85,7 +85,7 @@ export function StopBar({ planner, onChooseStop }: RouteStopsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 0, paddingHorizontal: 12 },
+  card: { gap: 0, padding: 0, paddingHorizontal: 12 },
   bar: { paddingHorizontal: 10 },
   row: { flexDirection: 'row', alignItems: 'center' },
   removeButton: { marginRight: -12 },

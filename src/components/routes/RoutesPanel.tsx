@@ -24,6 +24,7 @@ export function RoutesPanel({
   graph,
   selectedRouteId,
   onPlanRoute,
+  onSelect,
   ...actions
 }: RoutesPanelProps): ReactElement {
   const isShortScreen = useIsShortScreen();
@@ -42,6 +43,11 @@ export function RoutesPanel({
     />
   );
 
+  function selectRoute(route: Route): void {
+    setIsExpanded(false);
+    onSelect(route);
+  }
+
   return (
     <ExpandablePanel
       title="Routes"
@@ -59,7 +65,12 @@ export function RoutesPanel({
         data={checkedRoutes}
         keyExtractor={({ route }) => route.id}
         renderItem={({ item }) => (
-          <RouteListItem {...item} {...actions} isSelected={item.route.id === selectedRouteId} />
+          <RouteListItem
+            {...item}
+            {...actions}
+            isSelected={item.route.id === selectedRouteId}
+            onSelect={selectRoute}
+          />
         )}
         style={!isExpanded && (isShortScreen ? styles.shortList : styles.collapsedList)}
         contentContainerStyle={styles.listContent}

@@ -11,11 +11,11 @@ export interface PlanNotice {
 
 const NO_ROUTE_NOTICES: Record<NoRouteCause, Pick<PlanNotice, 'detail' | 'fix'>> = {
   avoidHighFlood: {
-    detail: 'Turn off “Avoid high flood risk” to get a route.',
+    detail: 'Turn off “Avoid high flood risk”.',
     fix: { avoidHighFlood: false },
   },
   avoidSqueeze: {
-    detail: 'Turn off “Avoid squeezes” to get a route.',
+    detail: 'Turn off “Avoid squeezes”.',
     fix: { avoidSqueeze: false },
   },
   eitherOption: { detail: 'Turn off either “Avoid squeezes” or “Avoid high flood risk”.' },

@@ -29,7 +29,7 @@ const PROMPTS: Record<Exclude<DraftPlan['status'], 'found'>, { title: string; de
   needsStart: { title: 'Where do you start?', detail: 'Tap a station, or choose from the list.' },
   needsEnd: { title: 'Where are you going?', detail: 'Tap a station, or choose from the list.' },
   noSteps: { title: 'Planning a round trip?', detail: 'Add a via point, or choose another end.' },
-  noRoute: { title: 'No route', detail: 'Change the stations or the options.' },
+  noRoute: { title: 'No route', detail: 'Try other stations or options.' },
 };
 
 /** Formats the time that `cost` takes: "1 h 36 min". */

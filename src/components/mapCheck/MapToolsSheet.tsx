@@ -1,0 +1,43 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Ruler from 'lucide-react-native/icons/ruler';
+import type { ReactElement } from 'react';
+
+import { MenuSheet, type MenuItem } from '../common/MenuSheet';
+
+interface MapToolsSheetProps {
+  /** Omit it while the map has no passages to colour. */
+  onOpenEscapeView?: () => void;
+  onCalibrate: () => void;
+  onClose: () => void;
+}
+
+export function MapToolsSheet({
+  onOpenEscapeView,
+  onCalibrate,
+  onClose,
+}: MapToolsSheetProps): ReactElement {
+  function closeAfter(action: () => void): () => void {
+    return () => {
+      action();
+      onClose();
+    };
+  }
+
+  const items: MenuItem[] = [
+    {
+      label: 'Scale and north',
+      description: 'Calibrate the survey again',
+      icon: Ruler,
+      onPress: closeAfter(onCalibrate),
+    },
+  ];
+  if (onOpenEscapeView) {
+    items.unshift({
+      label: 'Escape view',
+      description: 'Time to the nearest exit, and what a flood cuts off',
+      icon: LifeBuoy,
+      onPress: closeAfter(onOpenEscapeView),
+    });
+  }
+  return <MenuSheet title="Map tools" items={items} onClose={onClose} />;
+}
