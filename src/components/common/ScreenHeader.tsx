@@ -7,6 +7,9 @@ import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+/** The longest title that fits beside the Escape button on a 360 dp screen. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 15;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -30,6 +33,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const hasBackButton = backButton !== 'none';
+  const isTitleCompact = Boolean(actions) && title.length > MAX_FULL_SIZE_TITLE_LENGTH;
   return (
     <View style={[styles.header, !hasBackButton && styles.withoutBackButton]}>
       {hasBackButton && (
@@ -47,7 +51,8 @@ export function ScreenHeader({
           role="heading"
           numberOfLines={1}
           adjustsFontSizeToFit
-          minimumFontScale={0.75}
+          minimumFontScale={0.6}
+          style={isTitleCompact && styles.compactTitle}
         >
           {title}
         </AppText>
@@ -66,5 +71,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', height: 68, paddingRight: 12 },
   withoutBackButton: { paddingLeft: 20 },
   titles: { flex: 1 },
+  compactTitle: { fontSize: 16 },
   actions: { flexDirection: 'row', gap: SPACING.sm, marginLeft: SPACING.xs },
 });
