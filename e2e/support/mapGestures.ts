@@ -5,7 +5,6 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../src/lib/map/doubleTap';
 import { projectPoint } from '../../src/lib/map/transform';
 import type { MapTransform } from '../../src/lib/map/types';
 
-const MOVE_STEP_COUNT = 12;
 /** From the centre of a pinch to each finger, when the fingers are closest. */
 const PINCH_RADIUS_DP = 30;
 
@@ -50,19 +49,25 @@ async function locateImagePoint(page: Page, imagePoint: Point): Promise<Point> {
   return position;
 }
 
-/** Moves one finger per stroke. `beforeRelease` runs while the fingers are still down. */
+interface StrokeOptions {
+  moveCount?: number;
+  /** Runs while the fingers are still down. */
+  beforeRelease?: () => Promise<void>;
+}
+
+/** Moves one finger per stroke, all at the same time. */
 export async function performStrokes(
   page: Page,
   strokes: TouchStroke[],
-  beforeRelease?: () => Promise<void>,
+  { moveCount = 12, beforeRelease }: StrokeOptions = {},
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= MOVE_STEP_COUNT; step++) {
+  for (let step = 0; step <= moveCount; step++) {
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
       touchPoints: strokes.map(({ from, to }, id) => ({
         id,
-        ...interpolatePoint(from, to, step / MOVE_STEP_COUNT),
+        ...interpolatePoint(from, to, step / moveCount),
       })),
     });
   }
@@ -97,7 +102,7 @@ export async function dragOnMap(
 ): Promise<void> {
   const start = await locateImagePoint(page, from);
   const end = projectPoint(to, await getMapTransform(page));
-  await performStrokes(page, [{ from: start, to: end }], beforeRelease);
+  await performStrokes(page, [{ from: start, to: end }], { beforeRelease });
 }
 
 /** Drags by `changeDp` from the centre of the map. The first 10 dp only start the pan. */

@@ -13,16 +13,18 @@ import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
 import { NodeSymbol } from './NodeSymbol';
-import type { StationPickerSheetProps } from './types';
 
-export function StationPickerSheet({
-  isVisible = true,
-  ...props
-}: StationPickerSheetProps): ReactElement | null {
-  return isVisible ? <OpenStationPicker {...props} /> : null;
+interface StationPickerSheetProps {
+  title: string;
+  nodes: readonly CaveNode[];
+  selectedNodeId?: string;
+  /** The caller closes the sheet. */
+  onSelect: (nodeId: string) => void;
+  onClose: () => void;
 }
 
-function OpenStationPicker({
+/** Open while mounted, like every sheet. */
+export function StationPickerSheet({
   title,
   nodes,
   selectedNodeId,

@@ -74,14 +74,3 @@ export interface MapOverlayProps extends MapContent {
   /** Image pixels from the centre to an edge. */
   radiusPx: number;
 }
-
-export interface StationPickerSheetProps {
-  /** Defaults to true. */
-  isVisible?: boolean;
-  title: string;
-  nodes: CaveMap['nodes'];
-  selectedNodeId?: string;
-  /** The caller closes the sheet. */
-  onSelect: (nodeId: string) => void;
-  onClose: () => void;
-}
