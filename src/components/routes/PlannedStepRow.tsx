@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
-import { formatStepText, getStepHazards, type RouteStep } from '../../lib/routing';
+import { formatStepText, listStepHazardNames, type RouteStep } from '../../lib/routing';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { PassageSwatch } from '../map/PassageSwatch';
-import { HAZARD_NAMES } from './routeTexts';
 
 interface PlannedStepRowProps {
   step: RouteStep;
@@ -20,8 +19,7 @@ export function PlannedStepRow({
   destinationName,
 }: PlannedStepRowProps): ReactElement {
   const { lengthUnit } = useSettings().settings;
-  // The step's text already names its passage type.
-  const hazards = getStepHazards(step).filter(hazard => hazard !== step.passageType);
+  const hazardNames = listStepHazardNames(step);
   return (
     <View accessible style={styles.row}>
       <AppText variant="bodyBold" color="textSecondary" align="center" style={styles.number}>
@@ -32,9 +30,9 @@ export function PlannedStepRow({
         <AppText variant="caption" color="textSecondary">
           to {destinationName}
         </AppText>
-        {hazards.length > 0 && (
+        {hazardNames.length > 0 && (
           <AppText variant="captionBold" color="warningText">
-            {hazards.map(hazard => HAZARD_NAMES[hazard]).join(' · ')}
+            {hazardNames.join(' · ')}
           </AppText>
         )}
         {step.note !== '' && <AppText variant="caption">{step.note}</AppText>}

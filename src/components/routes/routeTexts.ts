@@ -1,8 +1,8 @@
 import {
   estimateMinutes,
+  HAZARD_NAMES,
   type BrokenReason,
   type HazardSummary,
-  type HazardType,
 } from '../../lib/routing';
 import type { DraftPlan, FoundPlan } from '../../lib/routing/routeDraft';
 import { formatCount, formatDuration, formatLength, type LengthUnit } from '../../lib/units';
@@ -14,15 +14,6 @@ export const BROKEN_REASON_TEXTS: Record<BrokenReason, string> = {
   againstOneWay: 'A passage on it is now one-way against it.',
   highFloodRisk: 'A passage on it now has high flood risk.',
   squeeze: 'A passage on it is now a squeeze.',
-};
-
-export const HAZARD_NAMES: Record<HazardType, string> = {
-  highFloodRisk: 'High flood risk',
-  pitch: 'Pitch',
-  squeeze: 'Squeeze',
-  water: 'Water',
-  oneWay: 'One-way',
-  lowFloodRisk: 'Low flood risk',
 };
 
 const PROMPTS: Record<Exclude<DraftPlan['status'], 'found'>, { title: string; detail: string }> = {

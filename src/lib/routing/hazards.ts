@@ -10,6 +10,15 @@ const HAZARD_TYPES = [
 ] as const;
 export type HazardType = (typeof HAZARD_TYPES)[number];
 
+export const HAZARD_NAMES: Record<HazardType, string> = {
+  highFloodRisk: 'High flood risk',
+  pitch: 'Pitch',
+  squeeze: 'Squeeze',
+  water: 'Water',
+  oneWay: 'One-way',
+  lowFloodRisk: 'Low flood risk',
+};
+
 type HazardFields = Pick<RouteStep, 'passageType' | 'floodRisk' | 'oneWay'>;
 
 const HAZARD_PREDICATES: Record<HazardType, (step: HazardFields) => boolean> = {
@@ -30,6 +39,13 @@ export interface HazardSummary {
 /** Returns the hazards of one step, most serious first. */
 export function getStepHazards(step: HazardFields): HazardType[] {
   return HAZARD_TYPES.filter(type => HAZARD_PREDICATES[type](step));
+}
+
+/** Names the hazards of a step that its text, which gives the passage type, does not. */
+export function listStepHazardNames(step: HazardFields): string[] {
+  return getStepHazards(step)
+    .filter(type => type !== step.passageType)
+    .map(type => HAZARD_NAMES[type]);
 }
 
 /** Returns the hazards of a route, most serious first. A passage travelled twice counts once. */

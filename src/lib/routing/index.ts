@@ -3,7 +3,14 @@ export { computePassageCost, estimateMinutes } from './cost';
 export { computePassageEscapes, type PassageEscape } from './escapeCosts';
 export { explainNoRoute, type NoRouteCause } from './explainNoRoute';
 export { buildCaveGraph, type CaveGraph } from './graph';
-export { getStepHazards, summarizeHazards, type HazardSummary, type HazardType } from './hazards';
+export {
+  getStepHazards,
+  HAZARD_NAMES,
+  listStepHazardNames,
+  summarizeHazards,
+  type HazardSummary,
+  type HazardType,
+} from './hazards';
 export { buildItinerary, computeBearingDeg, formatStepText } from './itinerary';
 export { findNearestRefuge, planEscape } from './planEscape';
 export { planRoute } from './planRoute';
