@@ -1,3 +1,4 @@
+import type { KeyValueStore } from '../src/services/keyValueStore';
 import type { Seed } from './seed';
 import type { Simulator } from './simulator/Simulator';
 
@@ -8,6 +9,7 @@ export const APP_STARTED_EVENT = 'appstarted';
 declare global {
   interface Window {
     simulator: Simulator;
+    keyValueStore: KeyValueStore;
     /** Called on the parent window at each launch. A seed replaces all stored data. */
     takePendingSeed?(): Promise<Seed | null>;
   }

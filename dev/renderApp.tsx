@@ -45,6 +45,7 @@ export async function renderApp(root: Root): Promise<void> {
   }
 
   root.render(<App services={services} navigationRef={navigationRef} />);
+  window.keyValueStore = services.keyValueStore;
   window.simulator = simulator;
   window.parent.dispatchEvent(new Event(APP_STARTED_EVENT));
 }

@@ -3,7 +3,11 @@ import type {} from '../../dev/previewWindow';
 import { createSampleCaveMap } from '../../dev/sample/sampleCave';
 import type { Seed } from '../../dev/seed';
 import type { DeviceConditions, SimulatorState } from '../../dev/simulator/Simulator';
+import type { Cave } from '../../src/lib/cave/types';
 import type { Settings } from '../../src/lib/settings';
+import { readCaveSummary } from '../../src/storage/caveRepository';
+import { findCaveIds } from '../../src/storage/keys';
+import { FakeKeyValueStore } from '../../test/fakes/FakeKeyValueStore';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
 
@@ -59,6 +63,17 @@ export class Preview {
 
   getSimulatorState(): Promise<SimulatorState> {
     return this.page.evaluate(() => window.simulator.getState());
+  }
+
+  /** Returns the caves as they are stored. */
+  async readCaves(): Promise<Cave[]> {
+    const entries = await this.page.evaluate(async () =>
+      window.keyValueStore.getMany(await window.keyValueStore.getAllKeys()),
+    );
+    const store = new FakeKeyValueStore();
+    await store.setMany(entries as Record<string, string>);
+    const caveIds = findCaveIds(Object.keys(entries));
+    return Promise.all(caveIds.map(async caveId => (await readCaveSummary(store, caveId)).cave));
   }
 
   /** Taps the visible button whose accessible name is exactly `name`, or matches it. */

@@ -13,6 +13,7 @@ import {
   type Framing,
 } from '../../lib/import/framing';
 import { suggestCaveName } from '../../lib/import/suggestCaveName';
+import { SPACING } from '../../styles/theme';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -82,6 +83,7 @@ export function SurveyForm({
       onBack={requestDiscard}
     >
       <View style={styles.stage}>
+        {problem && <Banner tone="warning" {...PROBLEM_TEXTS[problem]} style={styles.banner} />}
         {survey.pageCount > 1 && (
           <PageStepper
             pageIndex={survey.pageIndex}
@@ -97,7 +99,6 @@ export function SurveyForm({
         />
       </View>
       <Panel>
-        {problem && <Banner tone="warning" {...PROBLEM_TEXTS[problem]} />}
         <ButtonRow>
           <Button
             label="Rotate"
@@ -149,4 +150,5 @@ export function SurveyForm({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, paddingBottom: PANEL_OVERLAP, overflow: 'hidden' },
+  banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
 });

@@ -17,7 +17,7 @@ export const PROBLEM_TEXTS: Record<ImportProblem, { message: string; detail: str
   },
   unsupportedFormat: {
     message: 'Karstway can’t open that kind of file',
-    detail: 'Choose a PDF, JPEG, PNG, HEIC or WebP file.',
+    detail: 'Use PDF, JPEG, PNG, HEIC or WebP.',
   },
   corruptFile: {
     message: 'That file is damaged',
@@ -32,12 +32,12 @@ export const PROBLEM_TEXTS: Record<ImportProblem, { message: string; detail: str
     detail: 'Nothing was saved. Free some space on this phone and try again.',
   },
   libraryDenied: {
-    message: 'Allow access to your photos',
+    message: 'Allow photo access',
     detail:
       'Karstway needs your photo library to open the survey you choose. It reads only that picture, which stays on this phone.',
   },
   cameraDenied: {
-    message: 'Allow access to the camera',
+    message: 'Allow camera access',
     detail:
       'Karstway needs the camera to photograph a paper survey. The photo stays on this phone.',
   },

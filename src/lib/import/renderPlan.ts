@@ -1,7 +1,7 @@
 import type { Size } from '../map/types';
 import { getUnrotatedCrop, type Framing } from './framing';
 import { MAX_STORED_EDGE_PX } from './limits';
-import { getLongEdgePx, reduceSize, rotateSize, type Rect } from './sizes';
+import { getLongEdgePx, type Rect } from './sizes';
 
 /** 268 MB at four bytes a pixel. */
 export const MAX_DECODED_PIXEL_COUNT = 8192 * 8192;
@@ -39,9 +39,4 @@ export function computeCropRect(workingSize: Size, framing: Framing): Rect {
   const [x, width] = convertSpan(left, right, workingSize.width);
   const [y, height] = convertSpan(top, bottom, workingSize.height);
   return { x, y, width, height };
-}
-
-export function computeStoredSize(sourceSize: Size, framing: Framing): Size {
-  const workingSize = reduceSize(sourceSize, computeWorkingEdgePx(sourceSize, framing));
-  return rotateSize(computeCropRect(workingSize, framing), framing.rotationDeg);
 }
