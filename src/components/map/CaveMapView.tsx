@@ -82,6 +82,7 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
                 <SurveyImage
                   imageUri={cave.imageUri}
                   layout={surveyLayout}
+                  scale={viewport.transform.scale}
                   onError={setMissingImageUri}
                 />
                 <MapDrawing
@@ -107,10 +108,9 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
       <MapControls
         leftControls={props.leftControls}
         rightControls={props.rightControls}
-        legend={props.legend}
         controlSize={props.controlSize}
         insets={insets}
-        hasStandardLegend={nodes.length > 0}
+        hasLegend={nodes.length > 0 && !props.passageAppearances}
         scale={
           viewport &&
           cave.metresPerPixel !== null && (

@@ -63,7 +63,7 @@ export function Magnifier({
   return (
     <Animated.View testID="map-magnifier" style={[styles.lens, animatedStyle]}>
       <MovingSurvey layout={layout} transform={magnifiedTransform}>
-        <SurveyImage imageUri={imageUri} layout={layout} />
+        <SurveyImage imageUri={imageUri} layout={layout} scale={MIN_SCALE} />
       </MovingSurvey>
       <View style={styles.horizontalHair} />
       <View style={styles.verticalHair} />

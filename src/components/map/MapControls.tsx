@@ -6,16 +6,16 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Insets, Size } from '../../lib/map/types';
 import { SPACING } from '../../styles/theme';
 import { MapButton, MapControlSizeContext } from './MapButton';
-import { CustomLegend, StandardLegend } from './MapLegend';
+import { MapLegend } from './MapLegend';
 import type { CaveMapViewProps } from './types';
 import { CONTROL_MARGIN_DP, type ControlCorner } from './useControlLayout';
 
 interface MapControlsProps extends Pick<
   CaveMapViewProps,
-  'leftControls' | 'rightControls' | 'legend' | 'controlSize'
+  'leftControls' | 'rightControls' | 'controlSize'
 > {
   insets: Insets;
-  hasStandardLegend: boolean;
+  hasLegend: boolean;
   /** The north arrow and the scale bar. */
   scale: ReactNode;
   notice: ReactNode;
@@ -27,10 +27,9 @@ interface MapControlsProps extends Pick<
 export function MapControls({
   leftControls,
   rightControls,
-  legend,
   controlSize = 'regular',
   insets,
-  hasStandardLegend,
+  hasLegend,
   scale,
   notice,
   onFit,
@@ -51,17 +50,16 @@ export function MapControls({
         <View style={styles.bottom} onLayout={reportLayout('bottomLeft')}>
           {scale}
           {notice}
-          {legend && <CustomLegend {...legend} />}
         </View>
         <View style={[styles.column, styles.right]} onLayout={reportLayout('topRight')}>
           {rightControls}
           <MapButton icon={Maximize} label="Fit map to screen" onPress={onFit} />
-          {hasStandardLegend && !legend && (
+          {hasLegend && (
             <MapButton icon={List} label="Show legend" onPress={() => setIsLegendOpen(true)} />
           )}
         </View>
-        {isLegendOpen && !legend && (
-          <StandardLegend controlSize={controlSize} onClose={() => setIsLegendOpen(false)} />
+        {isLegendOpen && hasLegend && (
+          <MapLegend controlSize={controlSize} onClose={() => setIsLegendOpen(false)} />
         )}
       </View>
     </MapControlSizeContext>

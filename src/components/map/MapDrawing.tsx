@@ -12,6 +12,7 @@ import {
   buildMarkerLayer,
   buildPassageLayer,
   buildSymbolLayer,
+  isHalo,
   paintSymbols,
   projectMarkers,
 } from './layers';
@@ -90,12 +91,12 @@ export const MapDrawing = memo(function CaveDrawing({
       {labelObstacles && (
         <MapLabels
           nodes={placedNodes}
-          markers={placedMarkers}
+          pinPositions={placedMarkers.filter(marker => !isHalo(marker) && marker.kind !== 'dot')}
           signs={signs}
           shapes={visibleShapes}
-          lines={lines}
+          lines={lines ?? []}
           viewport={viewport}
-          obstacles={labelObstacles}
+          controlBoxes={labelObstacles}
         />
       )}
       <MarkerTexts markers={placedMarkers} />

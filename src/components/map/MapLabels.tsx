@@ -1,63 +1,20 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 
-import { createBoundsAround, getSizeBounds } from '../../lib/map/bounds';
-import { LABEL_LINE_HEIGHT_EM, LABEL_PADDING_DP, placeLabels } from '../../lib/map/labels';
-import type { PlacedNode } from '../../lib/map/nodeScene';
-import { createCoverageEstimator } from '../../lib/map/occupancyGrid';
-import type { PassageSigns } from '../../lib/map/passageScene';
-import type { PassageShape } from '../../lib/map/passageShapes';
-import { insetBounds } from '../../lib/map/transform';
-import type { Bounds, MapLine, MapMarker, MapViewport } from '../../lib/map/types';
+import { LABEL_FONT_SIZE_DP, LABEL_LINE_HEIGHT_EM, LABEL_PADDING_DP } from '../../lib/map/labels';
+import { labelScene, type LabelScene } from '../../lib/map/labelScene';
+import type { MapMarker } from '../../lib/map/types';
 import { FONTS, MAX_FONT_SCALE } from '../../styles/theme';
-import { isHalo } from './layers';
 import { useMapStyle } from './useMapStyle';
 
 // Text is drawn by <Text>, because SVG text on Android neither joins scripts nor draws emoji.
 
-const LABEL_FONT_SIZE_DP = 13;
-const EDGE_MARGINS = { top: 4, right: 4, bottom: 4, left: 4 };
-const SIGN_RADIUS_DP = 8;
-/** With more passages on screen, every position hides some, so none is worth the search. */
-const MAX_AVOIDED_PASSAGE_COUNT = 150;
 const MARKER_TEXT_BOX_DP = 28;
 
-interface MapLabelsProps {
-  nodes: readonly PlacedNode[];
-  /** Positions are in dp. */
-  markers: readonly MapMarker[];
-  signs: PassageSigns;
-  shapes: readonly PassageShape[];
-  lines: readonly MapLine[] | undefined;
-  viewport: MapViewport;
-  obstacles: readonly Bounds[];
-}
-
-export const MapLabels = memo(function NodeLabels({
-  nodes,
-  markers,
-  signs,
-  shapes,
-  lines = [],
-  viewport,
-  obstacles,
-}: MapLabelsProps): ReactElement {
+export function MapLabels(scene: LabelScene): ReactElement {
   const { colors } = useMapStyle();
   const fontSize = LABEL_FONT_SIZE_DP * Math.min(MAX_FONT_SCALE, PixelRatio.getFontScale());
-  const polylines = shapes.length > MAX_AVOIDED_PASSAGE_COUNT ? [] : [...shapes, ...lines];
-  const signBoxes = [...signs.arrows, ...signs.impassablePositions].map(position =>
-    createBoundsAround(position, SIGN_RADIUS_DP),
-  );
-  const labels = placeLabels(nodes, {
-    fontSizeDp: fontSize,
-    area: insetBounds(getSizeBounds(viewport.size), EDGE_MARGINS),
-    obstacles: [...obstacles, ...signBoxes],
-    estimateCoverage: createCoverageEstimator(
-      polylines.map(({ points }) => points),
-      viewport,
-    ),
-    pinPositions: markers.filter(marker => !isHalo(marker) && marker.kind !== 'dot'),
-  });
+  const labels = labelScene(scene, fontSize);
   const textStyle = {
     fontSize,
     lineHeight: fontSize * LABEL_LINE_HEIGHT_EM,
@@ -78,10 +35,10 @@ export const MapLabels = memo(function NodeLabels({
       ))}
     </>
   );
-});
+}
 
 /** The letters inside pins and questions. Positions are in dp. */
-export function MarkerTexts({ markers }: Pick<MapLabelsProps, 'markers'>): ReactElement {
+export function MarkerTexts({ markers }: { markers: readonly MapMarker[] }): ReactElement {
   const { colors } = useMapStyle();
   return (
     <>

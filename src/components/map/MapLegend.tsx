@@ -6,18 +6,14 @@ import { createStyleHook } from '../../hooks/createStyleHook';
 import { useBackButton } from '../../hooks/useBackButton';
 import { NODE_TYPE_NAMES, PASSAGE_TYPE_NAMES } from '../../lib/cave/names';
 import { NODE_TYPES, PASSAGE_TYPES } from '../../lib/cave/types';
-import type { LegendEntry } from '../../lib/map/types';
 import { FLOATING_SHADOW, RADII, SPACING, type ControlSize } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
-import { paintLine } from './layers';
 import { NodeSymbol } from './NodeSymbol';
-import { getAppearancePaints } from './paints';
 import { PassageSwatch } from './PassageSwatch';
-import { LINE_SWATCH_DATA, LINE_SWATCH_SIZE, Swatch } from './Swatch';
-import { useMapStyle } from './useMapStyle';
+import { LINE_SWATCH_SIZE } from './Swatch';
 
-const STANDARD_ENTRIES: { label: string; symbol: ReactNode }[] = [
+const ENTRIES: { label: string; symbol: ReactNode }[] = [
   ...PASSAGE_TYPES.map(type => ({
     label: PASSAGE_TYPE_NAMES[type],
     symbol: <PassageSwatch type={type} />,
@@ -30,16 +26,16 @@ const STANDARD_ENTRIES: { label: string; symbol: ReactNode }[] = [
   { label: 'Refuge', symbol: <NodeSymbol type="junction" isRefuge /> },
 ];
 
-interface StandardLegendProps {
+interface MapLegendProps {
   controlSize: ControlSize;
   onClose: () => void;
 }
 
-export function StandardLegend({ controlSize, onClose }: StandardLegendProps): ReactElement {
+export function MapLegend({ controlSize, onClose }: MapLegendProps): ReactElement {
   const styles = useStyles();
   useBackButton(onClose);
   return (
-    <View style={[styles.card, styles.standardCard]}>
+    <View style={styles.card}>
       <View style={styles.titleRow}>
         <AppText variant="heading" role="heading">
           Legend
@@ -53,8 +49,8 @@ export function StandardLegend({ controlSize, onClose }: StandardLegendProps): R
         />
       </View>
       <ScrollView persistentScrollbar contentContainerStyle={styles.grid}>
-        {STANDARD_ENTRIES.map(({ label, symbol }) => (
-          <View key={label} style={[styles.entry, styles.gridEntry]}>
+        {ENTRIES.map(({ label, symbol }) => (
+          <View key={label} style={styles.entry}>
             <View style={styles.symbol}>{symbol}</View>
             <AppText variant="caption" style={styles.label}>
               {label}
@@ -66,44 +62,19 @@ export function StandardLegend({ controlSize, onClose }: StandardLegendProps): R
   );
 }
 
-interface CustomLegendProps {
-  title: string;
-  entries: readonly LegendEntry[];
-}
-
-export function CustomLegend({ title, entries }: CustomLegendProps): ReactElement {
-  const styles = useStyles();
-  const mapStyle = useMapStyle();
-  return (
-    <View style={[styles.card, styles.customCard]}>
-      <AppText variant="captionBold">{title}</AppText>
-      <View style={styles.flow}>
-        {entries.map(entry => (
-          <View key={entry.label} style={styles.entry}>
-            <Swatch
-              size={LINE_SWATCH_SIZE}
-              paths={paintLine('swatch', LINE_SWATCH_DATA, getAppearancePaints(entry, mapStyle))}
-            />
-            <AppText variant="caption" style={styles.label}>
-              {entry.label}
-            </AppText>
-          </View>
-        ))}
-      </View>
-    </View>
-  );
-}
-
 const useStyles = createStyleHook(({ colors, borderWidth }) => ({
   card: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    maxHeight: '100%',
     borderRadius: RADII.card,
     borderWidth,
     borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  standardCard: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
-  customCard: { gap: SPACING.xs, paddingHorizontal: 12, paddingVertical: SPACING.sm },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -111,9 +82,7 @@ const useStyles = createStyleHook(({ colors, borderWidth }) => ({
     paddingLeft: 12,
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: 12, paddingBottom: SPACING.sm },
-  flow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: SPACING.xs },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  gridEntry: { width: '50%', minHeight: 26 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, width: '50%', minHeight: 26 },
   symbol: { width: LINE_SWATCH_SIZE.width, alignItems: 'center' },
   label: { flexShrink: 1 },
 }));

@@ -30,7 +30,11 @@ export const MapOverlay = memo(function StillMap({
     <View testID="map-overlay" style={[styles.frame, viewport.size]}>
       {sizeDp > 0 && (
         <View style={[styles.survey, { width, height, transform }]}>
-          <SurveyImage imageUri={caveMap.cave.imageUri} layout={surveyLayout} />
+          <SurveyImage
+            imageUri={caveMap.cave.imageUri}
+            layout={surveyLayout}
+            scale={viewport.transform.scale}
+          />
           <MapDrawing
             {...layers}
             nodes={caveMap.nodes}

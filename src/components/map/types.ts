@@ -5,7 +5,6 @@ import type { CaveMap, Point } from '../../lib/cave/types';
 import type {
   DragTarget,
   Insets,
-  LegendEntry,
   MapLine,
   MapMarker,
   MapTap,
@@ -22,7 +21,7 @@ export interface MapContent {
   markers?: readonly MapMarker[];
   /** Draws the passages thin and grey, so that `lines` stand out. */
   isMuted?: boolean;
-  /** By passage id. A passage without an entry keeps the look of its type. */
+  /** By passage id; others keep the look of their type. The screen then supplies the legend. */
   passageAppearances?: ReadonlyMap<string, PassageAppearance>;
 }
 
@@ -41,8 +40,6 @@ export interface CaveMapViewProps extends MapContent {
   insets?: Partial<Insets>;
   /** What the map shows first and what Fit returns to. Defaults to the nodes, or else the image. */
   fitPoints?: readonly Point[];
-  /** A key to `passageAppearances` or `lines`. It stays open, in place of the standard legend. */
-  legend?: { title: string; entries: readonly LegendEntry[] };
   /** <MapButton>s for the top left corner. */
   leftControls?: ReactNode;
   /** <MapButton>s for the top right corner, above Fit. */

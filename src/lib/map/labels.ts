@@ -7,6 +7,7 @@ import type { Bounds } from './types';
 const MAX_LABEL_COUNT = 24;
 /** Bounds the work on a map that has thousands of labelled nodes. */
 const MAX_CANDIDATE_COUNT = 60;
+export const LABEL_FONT_SIZE_DP = 13;
 export const LABEL_PADDING_DP = 4;
 export const LABEL_LINE_HEIGHT_EM = 1.3;
 const LABEL_GAP_DP = 2;

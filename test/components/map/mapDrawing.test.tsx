@@ -7,7 +7,7 @@ import { FLOOD_RISKS, PASSAGE_TYPES } from '../../../src/lib/cave/types';
 import type { Settings } from '../../../src/lib/settings';
 import { MAP_COLORS } from '../../../src/styles/mapColors';
 import { buildCaveMap, buildNode, buildPassage } from '../../support/caveBuilders';
-import { getMapTransform, layOutMap } from '../../support/mapGestures';
+import { getMapTransform, layOutMap, pinchMap } from '../../support/mapGestures';
 import { pressControl } from '../../support/renderApp';
 import { renderInScreen } from '../../support/renderInScreen';
 
@@ -80,7 +80,7 @@ test('the scale bar is as long as its label says, in the unit of the settings', 
 
 test('a missing survey image is reported and the cave is still drawn', async () => {
   await renderMap();
-  fireEvent(screen.getByTestId('map-survey-image', HIDDEN), 'error');
+  fireEvent(screen.getByTestId('map-reduced-image', HIDDEN), 'error');
   expect(screen.getByText('The survey image can’t be shown.')).toBeTruthy();
   expect(queryPath('crawl-high-core')).not.toBeNull();
   expect(screen.getByText('Top Entrance', HIDDEN)).toBeTruthy();
@@ -94,11 +94,20 @@ test('the legend opens and closes', async () => {
   expect(screen.queryByText('High flood risk')).toBeNull();
 });
 
-test('a custom legend is shown at once, in place of the standard one', async () => {
-  const entries = [{ label: 'Cut off', color: 'red', pattern: 'dotted' } as const];
-  await renderMap({ legend: { title: 'Time to an exit', entries } });
-  expect(screen.getByText('Cut off')).toBeTruthy();
+test('the legend is not offered when appearances replace what it explains', async () => {
+  await renderMap({ passageAppearances: new Map() });
   expect(screen.queryByLabelText('Show legend')).toBeNull();
+});
+
+test('the full-size image replaces the reduced one when the map is zoomed in', async () => {
+  await renderMap();
+  await layOutMap({ width: 300, height: 300 });
+  const fullSizeImage = screen.getByTestId('map-full-size-image', HIDDEN);
+  fireEvent(fullSizeImage, 'load');
+  expect(fullSizeImage).toHaveStyle({ opacity: 0 });
+  await pinchMap({ x: 500, y: 500 }, 4);
+  expect(fullSizeImage).not.toHaveStyle({ opacity: 0 });
+  expect(screen.getByTestId('map-reduced-image', HIDDEN)).toHaveStyle({ opacity: 0 });
 });
 
 test('an overlay draws its centre point in the middle of its square', async () => {
