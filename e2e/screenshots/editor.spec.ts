@@ -3,6 +3,7 @@ import { createSampleCaveMap } from '../../dev/sample/sampleCave';
 import type { Point } from '../../src/lib/cave/types';
 import { addNode, addPassage, updateNode, updatePassage } from '../../src/lib/editing';
 import { openEditor, openUntracedEditor, tapRadio, waitUntilFollowed } from '../support/editor';
+import { expect } from '../support/fixtures';
 import { tapMap, tapMapQuickly } from '../support/mapGestures';
 import type { Preview } from '../support/Preview';
 import { LONG_NODE_LABEL, LONG_ROUTE_NAME, registerScreenshot } from '../support/screenshots';
@@ -136,9 +137,10 @@ registerScreenshot('editor-restyle', async ({ page, preview }) => {
   await tapRadio(page, 'Pitch');
 });
 
-registerScreenshot('editor-delete', ({ page, preview }) =>
-  tapWithTool(page, preview, 'Delete', CONFLUENCE),
-);
+registerScreenshot('editor-delete', async ({ page, preview }) => {
+  await tapWithTool(page, preview, 'Delete', CONFLUENCE);
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
 
 registerScreenshot('editor-deleted', async ({ page, preview }) => {
   await tapWithTool(page, preview, 'Delete', CONFLUENCE);

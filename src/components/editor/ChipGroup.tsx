@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 
 interface ChipGroupProps {
@@ -24,5 +23,5 @@ export function ChipGroup({ label, children }: ChipGroupProps): ReactElement {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -49,7 +49,7 @@ export function EditorMap({
         isDoubleTapZoomEnabled={false}
         hasMagnifier
         leftControls={
-          <>
+          <View style={styles.controlRow}>
             <MapButton
               icon={Undo}
               label="Undo"
@@ -67,7 +67,7 @@ export function EditorMap({
               label="Map tools"
               onPress={() => dispatch({ type: 'setSheet', sheet: { kind: 'menu' } })}
             />
-          </>
+          </View>
         }
         rightControls={
           <MapButton
@@ -89,13 +89,7 @@ export function EditorMap({
           store={store}
           onFocusNodes={onFocusNodes}
         />
-        <FloatingActions
-          editor={editor}
-          dispatch={dispatch}
-          onSuggest={() =>
-            navigation.navigate('SuggestPassages', { caveId: editor.caveMap.cave.id })
-          }
-        />
+        <FloatingActions editor={editor} dispatch={dispatch} />
       </View>
     </View>
   );
@@ -103,6 +97,7 @@ export function EditorMap({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  controlRow: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
   overlay: {
     position: 'absolute',
     right: 10,

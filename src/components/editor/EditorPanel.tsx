@@ -1,7 +1,13 @@
+import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getChainEnd, getEditorHint, getSelectedPassages } from '../../lib/editing/editor';
+import {
+  getChainEnd,
+  getEditorHint,
+  getSelectedNode,
+  getSelectedPassages,
+} from '../../lib/editing/editor';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -11,20 +17,36 @@ import { ToolBar } from './ToolBar';
 import { ToolOptions } from './ToolOptions';
 import type { EditorProps } from './types';
 
+/** The button before the hint: it ends the line, clears the selection or labels the new station. */
+function ContextButton({ editor, dispatch }: EditorProps): ReactElement | null {
+  const { tool, editMode } = editor.state;
+  const node = getSelectedNode(editor);
+  const clearSelection = (): void => dispatch({ type: 'clearSelection' });
+  if (getChainEnd(editor)) {
+    return <IconButton icon={X} label="End line" onPress={clearSelection} />;
+  }
+  if (editMode === 'multiSelect' && getSelectedPassages(editor).length > 0) {
+    return <IconButton icon={X} label="Clear selection" onPress={clearSelection} />;
+  }
+  if (tool === 'addStation' && node) {
+    const sheet = { kind: 'node', nodeId: node.id } as const;
+    return (
+      <IconButton
+        icon={Tag}
+        label="Label the station"
+        onPress={() => dispatch({ type: 'setSheet', sheet })}
+      />
+    );
+  }
+  return null;
+}
+
 export function EditorPanel({ editor, dispatch }: EditorProps): ReactElement {
-  const { tool, editMode, isFinishing } = editor.state;
-  const isDrawing = getChainEnd(editor) !== undefined;
-  const isSelecting = editMode === 'multiSelect' && getSelectedPassages(editor).length > 0;
+  const { tool, isFinishing } = editor.state;
   return (
     <Panel style={styles.panel}>
       <View style={styles.hintRow}>
-        {(isDrawing || isSelecting) && (
-          <IconButton
-            icon={X}
-            label={isDrawing ? 'End line' : 'Clear selection'}
-            onPress={() => dispatch({ type: 'clearSelection' })}
-          />
-        )}
+        <ContextButton editor={editor} dispatch={dispatch} />
         <AppText aria-live="polite" style={styles.hint}>
           {getEditorHint(editor)}
         </AppText>

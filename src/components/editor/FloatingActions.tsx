@@ -1,19 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  getSelectedNode,
-  getSelectedPassages,
-  type Editor,
-  type EditorAction,
-} from '../../lib/editing/editor';
+import { getSelectedPassages, type Editor, type EditorAction } from '../../lib/editing/editor';
 import { FLOATING_SHADOW } from '../../styles/theme';
 import { Button } from '../common/Button';
 import type { IconComponent } from '../common/Icon';
 import { DrawingSwitches } from './DrawingSwitches';
-import { FirstUseCard } from './FirstUseCard';
 import type { EditorProps } from './types';
 
 interface SelectionAction {
@@ -23,13 +16,8 @@ interface SelectionAction {
 }
 
 function getSelectionAction(editor: Editor): SelectionAction | null {
-  const { tool, editMode } = editor.state;
-  const node = getSelectedNode(editor);
+  const { editMode } = editor.state;
   const passage = getSelectedPassages(editor).at(0);
-  if (tool === 'addStation' && node) {
-    const sheet = { kind: 'node', nodeId: node.id } as const;
-    return { label: 'Add a label', icon: Tag, action: { type: 'setSheet', sheet } };
-  }
   if (editMode === 'multiSelect' && passage) {
     const action = { type: 'setSheet', sheet: { kind: 'restyle' } } as const;
     return { label: 'Set type or flood risk', icon: SlidersHorizontal, action };
@@ -41,23 +29,11 @@ function getSelectionAction(editor: Editor): SelectionAction | null {
   return null;
 }
 
-interface FloatingActionsProps extends EditorProps {
-  onSuggest: () => void;
-}
-
 /** The controls over the bottom of the map, which depend on the tool and the selection. */
-export function FloatingActions({
-  editor,
-  dispatch,
-  onSuggest,
-}: FloatingActionsProps): ReactElement | null {
+export function FloatingActions({ editor, dispatch }: EditorProps): ReactElement | null {
   const { tool, style } = editor.state;
   if (tool === 'addPassage') {
     return style.type === 'pitch' ? null : <DrawingSwitches editor={editor} dispatch={dispatch} />;
-  }
-  if (editor.caveMap.nodes.length === 0) {
-    const openHelp = (): void => dispatch({ type: 'setSheet', sheet: { kind: 'help' } });
-    return <FirstUseCard onSuggest={onSuggest} onHelp={openHelp} />;
   }
   const selectionAction = getSelectionAction(editor);
   return (

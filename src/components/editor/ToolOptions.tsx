@@ -5,6 +5,7 @@ import { getSelectedNode, type EditMode } from '../../lib/editing/editor';
 import { SPACING } from '../../styles/theme';
 import { Chip } from '../common/Chip';
 import { FloodRiskButton } from './FloodRiskButton';
+import { GettingStarted } from './GettingStarted';
 import { NodeTypeChips, PassageTypeChips } from './TypeChips';
 import type { EditorProps } from './types';
 
@@ -29,10 +30,10 @@ function ChipScroller({ label, children }: { label: string; children: ReactNode 
   );
 }
 
-function StationOptions({ editor, dispatch }: EditorProps): ReactElement | null {
+function StationOptions({ editor, dispatch }: EditorProps): ReactElement {
   const node = getSelectedNode(editor);
   if (!node) {
-    return null;
+    return <GettingStarted editor={editor} dispatch={dispatch} />;
   }
   return (
     <View style={styles.row}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { NODE_TYPE_NAMES, PASSAGE_TYPE_NAMES } from '../../lib/cave/names';
 import { NODE_TYPES, PASSAGE_TYPES, type NodeType, type PassageType } from '../../lib/cave/types';
 import { Chip } from '../common/Chip';
-import { NodeSymbol } from '../map/NodeSymbol';
-import { PassageSwatch } from '../map/PassageSwatch';
+import { useMapStyle } from '../map/useMapStyle';
 
 const NODE_TYPE_CHOICES: Record<NodeType, string> = { ...NODE_TYPE_NAMES, exit: 'Entrance/exit' };
 
@@ -19,7 +19,6 @@ export function NodeTypeChips({ value, onChange }: TypeChipsProps<NodeType>): Re
       key={type}
       role="radio"
       label={NODE_TYPE_CHOICES[type]}
-      leading={<NodeSymbol type={type} />}
       isSelected={type === value}
       onPress={() => onChange(type)}
     />
@@ -37,14 +36,26 @@ export function PassageTypeChips({
   isSump = false,
   onChange,
 }: PassageTypeChipsProps): ReactElement[] {
+  const { colors } = useMapStyle();
   return PASSAGE_TYPES.map(type => (
     <Chip
       key={type}
       role="radio"
       label={type === 'water' && isSump ? 'Sump' : PASSAGE_TYPE_NAMES[type]}
-      leading={<PassageSwatch type={type} isImpassable={type === 'water' && isSump} />}
+      leading={
+        <View
+          style={[
+            styles.dot,
+            { backgroundColor: colors.passage[type], borderColor: colors.casing },
+          ]}
+        />
+      }
       isSelected={type === value}
       onPress={() => onChange(type)}
     />
   ));
 }
+
+const styles = StyleSheet.create({
+  dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 1.5 },
+});

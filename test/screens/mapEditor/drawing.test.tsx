@@ -20,7 +20,7 @@ async function openForDrawingByHand() {
 
 test('an empty map says how to start', async () => {
   await openEditor();
-  expect(screen.getByText('Start at an entrance.')).toBeOnTheScreen();
+  expect(screen.getByText(/tap an entrance to place the first station/)).toBeOnTheScreen();
 });
 
 test('choosing Entrance/exit for a new station clears the no-exit banner', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CaveMap } from '../../../lib/cave/types';
 import { getRecord } from '../../../lib/editing';
 import { describeTarget, type RecordTarget } from '../../../lib/editing/editor';
@@ -9,6 +9,7 @@ import { ListRow } from '../../common/ListRow';
 import { Sheet } from '../../common/Sheet';
 import { NodeSymbol } from '../../map/NodeSymbol';
 import { PassageSwatch } from '../../map/PassageSwatch';
+import { LINE_SWATCH_SIZE } from '../../map/Swatch';
 
 /** Zoomed out on a large cave, one tap can cover hundreds of records. */
 const MAX_CHOICE_COUNT = 12;
@@ -44,7 +45,7 @@ export function ChooserSheet({
           <ListRow
             key={target.kind === 'node' ? target.nodeId : target.passageId}
             {...describeTarget(caveMap, target, unit)}
-            leading={renderSymbol(target)}
+            leading={<View style={styles.symbol}>{renderSymbol(target)}</View>}
             onPress={() => onChoose(target)}
           />
         ))}
@@ -57,3 +58,7 @@ export function ChooserSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  symbol: { width: LINE_SWATCH_SIZE.width, alignItems: 'center' },
+});

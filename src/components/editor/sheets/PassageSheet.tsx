@@ -44,7 +44,7 @@ function getLengthHint(form: PassageForm, planLength: string): string {
     return PITCH_LENGTH_HINT;
   }
   return form.lengthText === null
-    ? 'Measured on the map. Type over it if you know better.'
+    ? 'Measured on the map. Type to override.'
     : `Typed by you. On the map it is ${planLength}.`;
 }
 
@@ -81,7 +81,7 @@ export function PassageSheet({
   const invalidFieldNames = Object.entries(errors).flatMap(([name, error]) => (error ? name : []));
   return (
     <Sheet
-      title={endNames.join(' to ')}
+      title="Passage"
       hasUnsavedInput={isChanged}
       onClose={onClose}
       footer={
@@ -92,6 +92,7 @@ export function PassageSheet({
         />
       }
     >
+      <AppText numberOfLines={2}>{endNames.join(' to ')}</AppText>
       <ChipGroup label="Type">
         <PassageTypeChips
           value={form.type}
@@ -105,6 +106,12 @@ export function PassageSheet({
           onAnswer={isSump => setForm(answerSumpQuestion(form, passage, isSump))}
         />
       )}
+      <SegmentedControl
+        label="Flood risk"
+        options={FLOOD_RISK_NAMES}
+        value={form.floodRisk}
+        onChange={floodRisk => updateForm({ floodRisk })}
+      />
       <View style={styles.lengthRow}>
         <TextField
           label="Length"
@@ -128,12 +135,6 @@ export function PassageSheet({
           />
         )}
       </View>
-      <SegmentedControl
-        label="Flood risk"
-        options={FLOOD_RISK_NAMES}
-        value={form.floodRisk}
-        onChange={floodRisk => updateForm({ floodRisk })}
-      />
       <View>
         <SwitchRow
           label="One-way"

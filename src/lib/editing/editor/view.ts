@@ -52,6 +52,15 @@ export function buildEditorLayers(editor: Editor): EditorLayers {
   };
 }
 
+function getStationHint(editor: Editor): string {
+  if (editor.caveMap.nodes.length === 0) {
+    return 'Zoom in and tap an entrance to place the first station';
+  }
+  return getSelectedNode(editor)
+    ? 'Choose its type, or tap to add another'
+    : 'Tap the map to place a station';
+}
+
 function getDrawingHint(editor: Editor): string {
   const chainEnd = getChainEnd(editor);
   const { style } = editor.state;
@@ -59,10 +68,10 @@ function getDrawingHint(editor: Editor): string {
     return `Tap where the ${style.isImpassable ? 'sump' : style.type} starts`;
   }
   if (style.type === 'pitch') {
-    return 'Tap the other end, or here if it is vertical';
+    return 'Tap the far end, or this one if vertical';
   }
   if (editor.state.vertexKind === 'station') {
-    return 'Tap the next station to link it';
+    return 'Tap the next station';
   }
   return chainEnd.vertexKind === 'bend'
     ? 'Tap the next bend, or this one for a station'
@@ -85,16 +94,14 @@ function getEditHint(editor: Editor): string {
   }
   return passageCount === 0
     ? 'Tap a station or a passage, then drag it'
-    : 'Drag a bend. Tap to add or remove one.';
+    : 'Drag a bend, or tap the line to add or remove one';
 }
 
 /** Returns what the next tap does. */
 export function getEditorHint(editor: Editor): string {
   switch (editor.state.tool) {
     case 'addStation':
-      return getSelectedNode(editor)
-        ? 'Choose its type, or tap to add another'
-        : 'Tap the map to place a station';
+      return getStationHint(editor);
     case 'addPassage':
       return getDrawingHint(editor);
     case 'edit':
