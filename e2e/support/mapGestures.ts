@@ -5,6 +5,8 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../src/lib/map/doubleTap';
 import { projectPoint } from '../../src/lib/map/transform';
 import type { MapTransform } from '../../src/lib/map/types';
 
+/** Releasing a moving finger starts a fling, and Chromium spends the next tap on stopping it. */
+const FINGER_REST_MS = 200;
 /** From the centre of a pinch to each finger, when the fingers are closest. */
 const PINCH_RADIUS_DP = 30;
 
@@ -72,6 +74,7 @@ export async function performStrokes(
     });
   }
   await beforeRelease?.();
+  await page.waitForTimeout(FINGER_REST_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

@@ -98,7 +98,7 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
                   labelObstacles={obstacles}
                 />
               </MovingSurvey>
-              {props.onDragEnd && (
+              {handles.length > 0 && (
                 <DragPreview dragState={input.dragState} liveTransform={liveTransform} />
               )}
             </View>
@@ -134,7 +134,7 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
         onFit={controls.zoomToFit}
         onCornerLayout={setCornerSize}
       />
-      {viewport && props.hasMagnifier && (
+      {props.hasMagnifier && handles.length > 0 && (
         <Magnifier
           imageUri={cave.imageUri}
           layout={surveyLayout}
