@@ -27,8 +27,11 @@ import type { RootNavigationRef, RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** iOS 26 defaults to a full-screen back swipe, which would compete with panning the map. */
-const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+/** iOS's back swipe would compete with panning a map, and would discard an open sheet's text. */
+const SCREEN_OPTIONS = { headerShown: false, gestureEnabled: false };
+
+/** For screens with neither a map nor a text field. */
+const SWIPE_BACK_OPTIONS = { gestureEnabled: true, fullScreenGestureEnabled: false };
 
 /** Restores an interrupted session; otherwise the stack starts at its first screen. */
 function getInitialState(session: Session | null): InitialState | undefined {
@@ -75,16 +78,12 @@ export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactEleme
         <Stack.Screen name="SuggestPassages" component={SuggestPassagesScreen} />
         <Stack.Screen name="CaveOverview" component={CaveOverviewScreen} />
         <Stack.Screen name="PlanRoute" component={PlanRouteScreen} />
-        <Stack.Screen
-          name="Navigate"
-          component={NavigateScreen}
-          options={{ gestureEnabled: false }}
-        />
+        <Stack.Screen name="Navigate" component={NavigateScreen} />
         <Stack.Screen name="SessionMap" component={SessionMapScreen} />
         <Stack.Screen name="Escape" component={EscapeScreen} options={{ animation: 'none' }} />
-        <Stack.Screen name="Compass" component={CompassScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Compass" component={CompassScreen} options={SWIPE_BACK_OPTIONS} />
+        <Stack.Screen name="Settings" component={SettingsScreen} options={SWIPE_BACK_OPTIONS} />
+        <Stack.Screen name="About" component={AboutScreen} options={SWIPE_BACK_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

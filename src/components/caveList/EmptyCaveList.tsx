@@ -19,7 +19,7 @@ export function EmptyCaveList({ onImport }: { onImport: () => void }): ReactElem
       <Button label="Import survey" icon={ImagePlus} onPress={onImport} />
       <View style={styles.privacyNote}>
         <Icon icon={ShieldCheck} color="textSecondary" size={16} />
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
           Everything stays on this phone
         </AppText>
       </View>
@@ -35,4 +35,5 @@ const styles = StyleSheet.create({
     gap: 6,
     marginTop: SPACING.sm,
   },
+  privacyText: { flexShrink: 1 },
 });

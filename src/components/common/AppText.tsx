@@ -8,6 +8,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: keyof Palette;
   align?: 'center' | 'right';
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
@@ -15,11 +16,14 @@ export function AppText({
   color = 'text',
   align,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Text
+      // On a phone, <Text> does not map aria-live.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TEXT_VARIANTS[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}

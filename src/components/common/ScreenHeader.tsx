@@ -50,8 +50,7 @@ export function ScreenHeader({
           variant={hasBackButton ? 'title' : 'display'}
           role="heading"
           numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.6}
+          maxFontSizeMultiplier={1}
           style={isTitleCompact && styles.compactTitle}
         >
           {title}

@@ -48,7 +48,7 @@ export function Sheet({
 
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       role="dialog"
       aria-label={title}
       style={[StyleSheet.absoluteFill, styles.overlay]}
