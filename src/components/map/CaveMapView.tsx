@@ -39,10 +39,10 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
   const mapId = useId();
   const [size, setSize] = useState<Size | null>(null);
   const [missingImageUri, setMissingImageUri] = useState<string | null>(null);
-  const { obstacles, footerHeight, setCornerSize } = useControlLayout(size, insets);
+  const { obstacles, fitPadding, setCornerSize } = useControlLayout(size, insets);
 
   const { imageSize, surveyLayout, shapes } = useCaveGeometry(caveMap);
-  const controls = useMapTransform({ imageSize, size, insets, footerHeight, nodes, fitPoints });
+  const controls = useMapTransform({ imageSize, size, insets, fitPadding, nodes, fitPoints });
   const { viewport, liveTransform, zoomBy, zoomToPoints, revealPoint } = controls;
   const handles = useDragHandles(props, shapes, viewport);
   const input = useMapInput(props, { imageSize, nodes, shapes, lines, markers }, controls);

@@ -15,17 +15,13 @@ import {
 import type { Bounds, Insets, MapTransform, MapViewport, Size } from '../../lib/map/types';
 
 const ANIMATION_DURATION_MS = 250;
-/** Room for labels above, the controls on the right and the scale bar below. */
-const FIT_PADDING: Insets = { top: 44, right: 80, bottom: 60, left: 36 };
-const FOOTER_GAP_DP = 24;
 
 interface MapTransformOptions {
   imageSize: Size;
   /** Null until the map is laid out. */
   size: Size | null;
   insets: Insets;
-  /** The height of the scale bar and whatever is stacked with it. */
-  footerHeight: number;
+  fitPadding: Insets;
   nodes: readonly Point[];
   fitPoints: readonly Point[] | undefined;
 }
@@ -50,7 +46,7 @@ export interface MapTransformControls {
 type FitTarget = 'default' | Bounds | null;
 
 export function useMapTransform(options: MapTransformOptions): MapTransformControls {
-  const { imageSize, size, footerHeight, nodes, fitPoints } = options;
+  const { imageSize, size, fitPadding, nodes, fitPoints } = options;
   const { top, right, bottom, left } = options.insets;
   const liveTransform = useSharedValue<MapTransform>({ scale: 1, offsetX: 0, offsetY: 0 });
   const [transform, setTransform] = useState<MapTransform | null>(null);
@@ -60,8 +56,11 @@ export function useMapTransform(options: MapTransformOptions): MapTransformContr
     const area = getSizeBounds(size ?? imageSize);
     return { imageSize, clearArea: insetBounds(area, { top, right, bottom, left }) };
   }, [imageSize, size, top, right, bottom, left]);
-  const bottomPadding = Math.max(FIT_PADDING.bottom, Math.round(footerHeight) + FOOTER_GAP_DP);
-  const paddedArea = insetBounds(limits.clearArea, { ...FIT_PADDING, bottom: bottomPadding });
+  const paddedArea = insetBounds(limits.clearArea, fitPadding);
+  const fitPointBounds = useMemo(
+    () => (fitPoints?.length ? computeBounds(fitPoints) : null),
+    [fitPoints],
+  );
 
   function moveTo(target: MapTransform): void {
     // The overlay is drawn for the destination at once, and the animation carries it there.
@@ -75,8 +74,8 @@ export function useMapTransform(options: MapTransformOptions): MapTransformContr
     if (target !== 'default') {
       return fitBounds(target, paddedArea, imageSize);
     }
-    if (fitPoints?.length) {
-      return computeFit(computeBounds(fitPoints));
+    if (fitPointBounds) {
+      return computeFit(fitPointBounds);
     }
     // One node says nothing about the extent of the cave.
     return nodes.length > 1
@@ -91,11 +90,9 @@ export function useMapTransform(options: MapTransformOptions): MapTransformContr
     }
   });
 
-  const fitPointsKey = useMemo(
-    () => (fitPoints?.length ? JSON.stringify(computeBounds(fitPoints)) : ''),
-    [fitPoints],
-  );
-  useLayoutEffect(() => fitTo(fitTarget.current), [fitTo, limits, bottomPadding, fitPointsKey]);
+  // Compared by value, so that an equal array or object does not start an animation.
+  const fitKey = JSON.stringify([paddedArea, fitPointBounds]);
+  useLayoutEffect(() => fitTo(fitTarget.current), [fitTo, limits, fitKey]);
 
   const keepTransform = useLatestCallback((userTransform: MapTransform) => {
     fitTarget.current = null;

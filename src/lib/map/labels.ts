@@ -1,3 +1,4 @@
+import { measureDistancePx } from '../cave/geometry';
 import { getNodeName } from '../cave/names';
 import type { Point } from '../cave/types';
 import { computeBounds, containsBounds, createBoundsAround, intersectsBounds } from './bounds';
@@ -11,6 +12,8 @@ export const LABEL_FONT_SIZE_DP = 13;
 export const LABEL_PADDING_DP = 4;
 export const LABEL_LINE_HEIGHT_EM = 1.3;
 const LABEL_GAP_DP = 2;
+/** Wider than a label's gap to its own symbol, so that it is clear which node it names. */
+const NEIGHBOUR_GAP_DP = 7;
 const SYMBOL_RADII_DP: Record<NodeSymbolKind, number> = {
   junction: 7,
   landmark: 10,
@@ -18,6 +21,8 @@ const SYMBOL_RADII_DP: Record<NodeSymbolKind, number> = {
   exit: 13,
 };
 const PIN_RADIUS_DP = 16;
+/** Symbols this close look like one, and share the positions around it. */
+const STACKED_DISTANCE_DP = 5;
 
 export interface PlacedLabel {
   nodeId: string;
@@ -104,8 +109,11 @@ export function placeLabels(nodes: readonly PlacedNode[], layout: LabelLayout): 
   const occupiedBoxes = [
     ...layout.obstacles,
     ...layout.pinPositions.map(position => createBoundsAround(position, PIN_RADIUS_DP)),
-    ...symbols.map(({ position, radiusDp }) => createBoundsAround(position, radiusDp)),
   ];
+  const symbolBoxes = symbols.map(({ position, radiusDp }) => ({
+    position,
+    box: createBoundsAround(position, radiusDp + NEIGHBOUR_GAP_DP),
+  }));
   const labels: PlacedLabel[] = [];
   for (const { node, position, radiusDp } of candidates) {
     const text = getNodeName(node);
@@ -116,7 +124,17 @@ export function placeLabels(nodes: readonly PlacedNode[], layout: LabelLayout): 
         { x: maxX, y: maxY },
       ]),
     );
-    const nearbyBoxes = occupiedBoxes.filter(occupied => intersectsBounds(occupied, reach));
+    const neighbourBoxes = symbolBoxes
+      .filter(
+        symbol =>
+          intersectsBounds(symbol.box, reach) &&
+          measureDistancePx(symbol.position, position) > STACKED_DISTANCE_DP,
+      )
+      .map(symbol => symbol.box);
+    const nearbyBoxes = [
+      ...occupiedBoxes.filter(box => intersectsBounds(box, reach)),
+      ...neighbourBoxes,
+    ];
     const freeBoxes = boxes.filter(
       box =>
         containsBounds(layout.area, box) &&

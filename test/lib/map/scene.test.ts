@@ -120,6 +120,11 @@ describe('labels', () => {
     expect(labelNodes(nodes, { area }).map(label => label.text)).toEqual(['Way Out']);
   });
 
+  test('a label keeps away from a node that it could be taken to name', () => {
+    const neighbour = buildNode('neighbour', { x: west.x, y: west.y - 36, label: '' });
+    expect(labelNodes([west, neighbour])[0].box.minY).toBeGreaterThan(west.y);
+  });
+
   test('a label moves off a passage', () => {
     const estimateCoverage = createCoverageEstimator([toPoints([100, 200], [100, 0])], viewport);
     expect(labelNodes([west], { estimateCoverage })[0].box.minY).toBeGreaterThan(west.y);
