@@ -1,24 +1,58 @@
 import type { Point } from '../cave/types';
 import { getPixelIndex, getSheetSizePx } from './raster/grid';
+import type { Task } from './task';
 import type { PreparedSurvey } from './types';
 
 /** How far a tap may miss a passage, as a fraction of the sheet. */
 const MAX_TAP_ERROR = 0.008;
 const MIN_TAP_RADIUS_PX = 6;
+/** How far outside an open entrance a tap may be: in the entrance's half-widths, and of the sheet. */
+const MAX_ENTRANCE_DISTANCE_RADII = 3;
+const MAX_ENTRANCE_DISTANCE = 0.1;
+const RAY_COUNT = 32;
 
-/** Returns the index of the passage pixel nearest to the working point `tap`, or null if too far. */
-export function findNearestPassagePixel(survey: PreparedSurvey, tap: Point): number | null {
-  const radiusPx = Math.max(MIN_TAP_RADIUS_PX, Math.round(MAX_TAP_ERROR * getSheetSizePx(survey)));
-  let nearestIndex: number | null = null;
-  let nearestDistancePx = radiusPx;
-  for (let dy = -radiusPx; dy <= radiusPx; dy++) {
-    for (let dx = -radiusPx; dx <= radiusPx; dx++) {
-      const index = getPixelIndex(survey, { x: tap.x + dx, y: tap.y + dy });
-      if (survey.clearances[index] > 0 && Math.hypot(dx, dy) < nearestDistancePx) {
-        nearestIndex = index;
-        nearestDistancePx = Math.hypot(dx, dy);
-      }
+interface Hit {
+  index: number;
+  distancePx: number;
+}
+
+/** Returns the first passage pixel in one direction from `tap`, if it is near enough. */
+function castRay(survey: PreparedSurvey, tap: Point, angleRad: number): Hit | null {
+  const sheetSizePx = getSheetSizePx(survey);
+  const tapRadiusPx = Math.max(MIN_TAP_RADIUS_PX, MAX_TAP_ERROR * sheetSizePx);
+  const dx = Math.cos(angleRad);
+  const dy = Math.sin(angleRad);
+  const getIndexAt = (distancePx: number): number =>
+    getPixelIndex(survey, { x: tap.x + dx * distancePx, y: tap.y + dy * distancePx });
+
+  let isBehindInk = false;
+  for (let distancePx = 0; distancePx < MAX_ENTRANCE_DISTANCE * sheetSizePx; distancePx++) {
+    const index = getIndexAt(distancePx);
+    // The second pixel catches a diagonal wall that the ray would otherwise pass through.
+    isBehindInk ||= survey.ink[index] === 1 || survey.ink[index + 1] === 1;
+    if (survey.passageMask[index]) {
+      const minRadiusPx = distancePx / MAX_ENTRANCE_DISTANCE_RADII;
+      const isEntrance =
+        !isBehindInk &&
+        survey.clearances[getIndexAt(distancePx + 1.5 * minRadiusPx)] >= minRadiusPx;
+      return distancePx <= tapRadiusPx || isEntrance ? { index, distancePx } : null;
     }
   }
-  return nearestIndex;
+  return null;
+}
+
+/**
+ * Returns the index of the passage pixel nearest to the working point `tap`. Returns null unless the
+ * tap is in a passage, just misses one, or is in front of an open entrance.
+ */
+export function* findNearestPassagePixel(survey: PreparedSurvey, tap: Point): Task<number | null> {
+  let nearest: Hit | null = null;
+  for (let ray = 0; ray < RAY_COUNT; ray++) {
+    const hit = castRay(survey, tap, (2 * Math.PI * ray) / RAY_COUNT);
+    if (hit && (!nearest || hit.distancePx < nearest.distancePx)) {
+      nearest = hit;
+    }
+    yield;
+  }
+  return nearest?.index ?? null;
 }

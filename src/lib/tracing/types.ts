@@ -1,5 +1,6 @@
 import type { Point } from '../cave/types';
 import type { Grid } from './raster/grid';
+import type { Sheet } from './sheet';
 
 /** Row-major pixels, four bytes each in RGBA order, composited on white. */
 export interface RgbaImage extends Grid {
@@ -23,11 +24,10 @@ export interface TracingOptions {
 }
 
 /** The segmented survey, at the working size. Read-only, so calls may share it concurrently. */
-export interface PreparedSurvey extends Grid {
+export interface PreparedSurvey extends Sheet {
   /** Stored-image pixels per working pixel. */
   scaleX: number;
   scaleY: number;
-  metresPerWorkingPixel: number | null;
   /** 1 for wall lines and other retained ink, otherwise 0. */
   ink: Uint8Array;
   /** 1 inside the passages, up to the middle of their walls, otherwise 0. */

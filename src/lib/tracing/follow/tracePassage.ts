@@ -1,5 +1,6 @@
 import type { Point } from '../../cave/types';
 import { findNearestPassagePixel } from '../findNearestPassagePixel';
+import { getQuantile } from '../raster/getQuantile';
 import { getPixelPoint } from '../raster/grid';
 import { simplifyCentreline } from '../simplifyCentreline';
 import type { Task } from '../task';
@@ -10,8 +11,8 @@ import { findCentrePath } from './findCentrePath';
 export function* tracePassage(survey: PreparedSurvey, from: Point, to: Point): Task<FollowResult> {
   const workingFrom = convertToWorkingPoint(survey, from);
   const workingTo = convertToWorkingPoint(survey, to);
-  const start = findNearestPassagePixel(survey, workingFrom);
-  const goal = findNearestPassagePixel(survey, workingTo);
+  const start = yield* findNearestPassagePixel(survey, workingFrom);
+  const goal = yield* findNearestPassagePixel(survey, workingTo);
   if (start === null || goal === null) {
     return { status: 'declined', reason: 'notInPassage' };
   }
@@ -24,7 +25,7 @@ export function* tracePassage(survey: PreparedSurvey, from: Point, to: Point): T
   const clearances = Uint8Array.from(path, index => survey.clearances[index]).sort();
   return {
     status: 'followed',
-    halfWidthPx: Math.max(1, clearances[clearances.length >> 1]) * survey.scaleX,
+    halfWidthPx: Math.max(1, getQuantile(clearances, 0.5)) * survey.scaleX,
     bendPoints: bendPoints.map(point => convertToImagePoint(survey, point)),
   };
 }

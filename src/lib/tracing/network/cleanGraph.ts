@@ -4,8 +4,10 @@ import {
   contractEdge,
   dissolveVertex,
   type Edge,
+  getOppositeVertex,
   removeEdge,
   type SkeletonGraph,
+  type Vertex,
 } from './skeletonGraph';
 
 /** A side passage must reach this many of the main passage's radii beyond its wall. */
@@ -14,6 +16,9 @@ const MIN_BRANCH_RADII = 1.5;
 const MIN_JUNCTION_SPACING_RADII = 1.2;
 const MIN_JUNCTION_SPACING_PX = 4;
 const MAX_MERGED_DEGREE = 4;
+/** The shortest loop that is kept, in multiples of the shortest side passage. */
+const MIN_LOOP_BRANCH_LENGTHS = 6;
+const MAX_LOOP_EDGE_COUNT = 6;
 
 function isStub({ from, to, lengthPx }: Edge, minBranchPx: number): boolean {
   const [tip, junction] = from.edges.length === 1 ? [from, to] : [to, from];
@@ -24,19 +29,27 @@ function isStub({ from, to, lengthPx }: Edge, minBranchPx: number): boolean {
   return reachPx < Math.max(minBranchPx, MIN_BRANCH_RADII * junction.radiusPx);
 }
 
-/** A short loop, or the longer way round a pillar that is too small to be a choice of route. */
-function isSmallLoop(edge: Edge, minBranchPx: number): boolean {
-  const { from, to, lengthPx } = edge;
-  const maxLengthPx = 3 * minBranchPx;
-  if (from === to) {
-    return lengthPx < 2 * maxLengthPx;
-  }
+/** Whether edges no longer than `edge`, other than itself, lead from `vertex` to its far end. */
+function hasBypass(edge: Edge, vertex: Vertex, remainingPx: number, visited: Vertex[]): boolean {
   return (
-    lengthPx < maxLengthPx &&
-    from.edges.some(
-      other => other !== edge && to.edges.includes(other) && other.lengthPx <= lengthPx,
-    )
+    vertex === edge.to ||
+    (visited.length < MAX_LOOP_EDGE_COUNT &&
+      vertex.edges.some(other => {
+        const next = getOppositeVertex(other, vertex);
+        return (
+          other !== edge &&
+          other.lengthPx <= Math.min(edge.lengthPx, remainingPx) &&
+          !visited.includes(next) &&
+          hasBypass(edge, next, remainingPx - other.lengthPx, [...visited, next])
+        );
+      }))
   );
+}
+
+/** The longest edge of a loop that is too small to be a choice of route, as round a boulder. */
+function closesSmallLoop(edge: Edge, minBranchPx: number): boolean {
+  const remainingPx = MIN_LOOP_BRANCH_LENGTHS * minBranchPx - edge.lengthPx;
+  return remainingPx > 0 && hasBypass(edge, edge.from, remainingPx, [edge.from]);
 }
 
 function isWithinJunction({ from, to, lengthPx }: Edge): boolean {
@@ -79,7 +92,7 @@ export function* cleanGraph(graph: SkeletonGraph, minBranchPx: number): Task {
     yield;
   }
   const isSpurious = (edge: Edge): boolean =>
-    isStub(edge, minBranchPx) || isSmallLoop(edge, minBranchPx);
+    isStub(edge, minBranchPx) || closesSmallLoop(edge, minBranchPx);
   function deleteEdge(edge: Edge): void {
     removeEdge(graph, edge);
     dissolveVertex(graph, edge.from);

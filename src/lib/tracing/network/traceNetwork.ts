@@ -1,6 +1,7 @@
 import type { Point } from '../../cave/types';
 import { findNearestPassagePixel } from '../findNearestPassagePixel';
-import { clamp, getSheetSizePx } from '../raster/grid';
+import { getSheetSizePx } from '../raster/grid';
+import { convertToSheetPx, type SheetRange } from '../sheet';
 import type { Task } from '../task';
 import type { PreparedSurvey, SuggestResult } from '../types';
 import { convertToWorkingPoint } from '../workingSize';
@@ -8,31 +9,36 @@ import { buildSkeletonGraph } from './buildSkeletonGraph';
 import { cleanGraph, splitLoops } from './cleanGraph';
 import { convertToNetwork } from './convertToNetwork';
 import { mergeObliqueCrossings } from './findCrossings';
+import { reconnectDeadEnds } from './reconnectDeadEnds';
 import { selectCave } from './selectCave';
+import type { SkeletonGraph } from './skeletonGraph';
 import { thinMask } from './thinMask';
 
 /** The shortest side passage that is suggested, and its limits as fractions of the sheet. */
 const MIN_BRANCH_M = 2;
-const MIN_BRANCH_RANGE = [0.008, 0.02];
+const MIN_BRANCH_RANGE: SheetRange = [0.008, 0.02];
 /** A network shorter than this fraction of the sheet is a letter, a symbol or a cross-section. */
 const MIN_NETWORK_LENGTH = 0.06;
 
-function chooseMinBranchPx(survey: PreparedSurvey): number {
-  const [minPx, maxPx] = MIN_BRANCH_RANGE.map(fraction => fraction * getSheetSizePx(survey));
-  return clamp(MIN_BRANCH_M / (survey.metresPerWorkingPixel ?? Infinity), minPx, maxPx);
+/** Thins `mask` in place to its skeleton, and returns the skeleton's cleaned graph. */
+function* extractGraph(survey: PreparedSurvey, mask: Uint8Array): Task<SkeletonGraph> {
+  const skeletonPixels = yield* thinMask(survey, mask);
+  const graph = yield* buildSkeletonGraph(survey, mask, skeletonPixels);
+  yield* cleanGraph(graph, convertToSheetPx(survey, MIN_BRANCH_M, MIN_BRANCH_RANGE));
+  return graph;
 }
 
 export function* traceNetwork(survey: PreparedSurvey, seed: Point): Task<SuggestResult> {
-  const seedIndex = findNearestPassagePixel(survey, convertToWorkingPoint(survey, seed));
+  const seedIndex = yield* findNearestPassagePixel(survey, convertToWorkingPoint(survey, seed));
   if (seedIndex === null) {
     return { status: 'noPassage' };
   }
   const mask = yield* selectCave(survey, seedIndex);
   yield 0.45;
-  const skeletonPixels = yield* thinMask(survey, mask);
-  yield 0.8;
-  const graph = yield* buildSkeletonGraph(survey, mask, skeletonPixels);
-  yield* cleanGraph(graph, chooseMinBranchPx(survey));
+  const firstGraph = yield* extractGraph(survey, mask);
+  yield 0.75;
+  yield* reconnectDeadEnds(survey, firstGraph, mask);
+  const graph = yield* extractGraph(survey, mask);
   yield 0.9;
   const lengthPx = Array.from(graph.edges).reduce((sum, edge) => sum + edge.lengthPx, 0);
   if (lengthPx < MIN_NETWORK_LENGTH * getSheetSizePx(survey)) {

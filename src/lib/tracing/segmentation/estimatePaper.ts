@@ -1,4 +1,5 @@
 import type { Grid } from '../raster/grid';
+import { getQuantile } from '../raster/getQuantile';
 import type { Task } from '../task';
 import type { RgbaImage } from '../types';
 
@@ -6,6 +7,8 @@ export const PAPER_BLOCK_PX = 32;
 const SAMPLE_SPACING_PX = 8;
 /** Paper is brighter than this fraction of a block's samples. */
 const PAPER_QUANTILE = 0.75;
+/** Above the median, because a scan often has a wide margin of pure white. */
+const NOISE_QUANTILE = 0.7;
 /** Coloured areas up to twice this radius are fill; wider ones are tinted paper. */
 const TINT_RADIUS_BLOCKS = 4;
 /** Grey areas up to twice this radius are ink; wider ones are shadow. */
@@ -15,9 +18,12 @@ const SHADOW_RADIUS_BLOCKS = 1;
 export interface PaperColours extends Grid {
   /** Red, green and blue. */
   channels: Float32Array[];
+  /** The typical interquartile range of brightness within a block, as a fraction of the paper's. */
+  noise: number;
 }
 
-function sampleBlock(image: RgbaImage, left: number, top: number, channel: number): number {
+/** Returns the block's samples of one channel, ascending. */
+function sampleBlock(image: RgbaImage, left: number, top: number, channel: number): Uint8Array {
   const { data, width } = image;
   const right = Math.min(width, left + PAPER_BLOCK_PX);
   const bottom = Math.min(image.height, top + PAPER_BLOCK_PX);
@@ -29,19 +35,26 @@ function sampleBlock(image: RgbaImage, left: number, top: number, channel: numbe
       samples.push(data[(y * width + staggeredX) * 4 + channel]);
     }
   }
-  return Uint8Array.from(samples).sort()[Math.floor(samples.length * PAPER_QUANTILE)];
+  return new Uint8Array(samples).sort();
 }
 
-function* sampleChannel(image: RgbaImage, blocks: Grid, channel: number): Task<Float32Array> {
+function* sampleChannel(
+  image: RgbaImage,
+  blocks: Grid,
+  channel: number,
+): Task<{ values: Float32Array; noise: number }> {
+  const spreads = new Float32Array(blocks.width * blocks.height);
   const values = new Float32Array(blocks.width * blocks.height);
   for (let row = 0; row < blocks.height; row++) {
     for (let column = 0; column < blocks.width; column++) {
-      const value = sampleBlock(image, column * PAPER_BLOCK_PX, row * PAPER_BLOCK_PX, channel);
-      values[row * blocks.width + column] = Math.max(1, value);
+      const samples = sampleBlock(image, column * PAPER_BLOCK_PX, row * PAPER_BLOCK_PX, channel);
+      const value = Math.max(1, getQuantile(samples, PAPER_QUANTILE));
+      values[row * blocks.width + column] = value;
+      spreads[row * blocks.width + column] = 1 - getQuantile(samples, 1 - PAPER_QUANTILE) / value;
     }
     yield;
   }
-  return values;
+  return { values, noise: getQuantile(spreads.sort(), NOISE_QUANTILE) };
 }
 
 /** Morphological closing: removes dark patches narrower than the window, and keeps gradients. */
@@ -76,8 +89,11 @@ export function* estimatePaper(image: RgbaImage): Task<PaperColours> {
   };
   const samples: Float32Array[] = [];
   const tints: Float32Array[] = [];
+  let noise = 0;
   for (let channel = 0; channel < 3; channel++) {
-    samples.push(yield* sampleChannel(image, blocks, channel));
+    const sampled = yield* sampleChannel(image, blocks, channel);
+    samples.push(sampled.values);
+    noise += sampled.noise / 3;
     tints.push(yield* closeDarkPatches(blocks, samples[channel], TINT_RADIUS_BLOCKS));
   }
   const brightnesses = samples[0].map((red, block) =>
@@ -89,5 +105,5 @@ export function* estimatePaper(image: RgbaImage): Task<PaperColours> {
   );
   const lighting = yield* closeDarkPatches(blocks, brightnesses, SHADOW_RADIUS_BLOCKS);
   const channels = tints.map(tint => tint.map((value, block) => value * lighting[block]));
-  return { ...blocks, channels };
+  return { ...blocks, channels, noise };
 }

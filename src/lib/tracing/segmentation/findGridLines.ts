@@ -1,16 +1,16 @@
 import type { Point } from '../../cave/types';
-import type { Grid } from '../raster/grid';
 import { forEachChunk, type Task } from '../task';
+import type { Contrast } from './measureContrast';
 
 const BLOCK_PX = 32;
 /** Standard deviations, across and along, of the pixels of a block that holds one straight line. */
-const MAX_SEGMENT_THICKNESS_PX = 1.3;
+const MAX_SEGMENT_THICKNESS_PX = 1.7;
 const MIN_SEGMENT_SPREAD_PX = 6;
 const MAX_ANGLE_ERROR_RAD = 0.05;
 const MAX_OFFSET_PX = 1.5;
 const MAX_SEGMENT_GAP_PX = 10 * BLOCK_PX;
 /** A line needs segments along this fraction of the image's shorter edge. */
-const MIN_LINE_COVERAGE = 0.25;
+const MIN_LINE_COVERAGE = 0.15;
 /** Fewer long straight lines than this are more likely the walls of a mine level than a grid. */
 const MIN_GRID_LINE_COUNT = 5;
 
@@ -21,12 +21,13 @@ export interface Line {
   centre: Point;
   /** A unit vector. */
   direction: Point;
+  /** The standard deviation of its pixels across it. */
+  thicknessPx: number;
 }
 
 interface FittedLine extends Line {
   moments: Moments;
   spreadPx: number;
-  thicknessPx: number;
 }
 
 /** Fits a line by total least squares. */
@@ -48,13 +49,28 @@ function fitLine(moments: Moments): FittedLine {
 }
 
 /** Returns a fitted line for each block that holds one thin straight stroke and nothing else. */
-function* findSegments({ width }: Grid, pixels: Int32Array): Task<FittedLine[]> {
+function* findSegments({ width, darkness }: Contrast, pixels: Int32Array): Task<FittedLine[]> {
+  const columnCount = Math.ceil(width / BLOCK_PX);
+  const getBlock = (index: number): number =>
+    ((index / width / BLOCK_PX) | 0) * columnCount + (((index % width) / BLOCK_PX) | 0);
+  const peaks = new Uint8Array(getBlock(darkness.length - 1) + 1);
+  yield* forEachChunk(pixels, chunk =>
+    chunk.forEach(index => {
+      const block = getBlock(index);
+      peaks[block] = Math.max(peaks[block], darkness[index]);
+    }),
+  );
   const momentsByBlock = new Map<number, Moments>();
   yield* forEachChunk(pixels, chunk => {
     for (let position = 0; position < chunk.length; position++) {
-      const x = chunk[position] % width;
-      const y = (chunk[position] - x) / width;
-      const block = (y - (y % BLOCK_PX)) * width + x - (x % BLOCK_PX);
+      const index = chunk[position];
+      const block = getBlock(index);
+      // Below half of the block's darkest pixel is blur or the paper's texture.
+      if (darkness[index] < peaks[block] / 2) {
+        continue;
+      }
+      const x = index % width;
+      const y = (index - x) / width;
       let moments = momentsByBlock.get(block);
       if (!moments) {
         moments = [0, 0, 0, 0, 0, 0];
@@ -93,9 +109,10 @@ function continuesLine(line: FittedLine, segment: FittedLine): boolean {
 }
 
 /** Finds the long straight lines of a map grid, at any rotation, among the shaded `pixels`. */
-export function* findGridLines(grid: Grid, pixels: Int32Array): Task<Line[]> {
-  const unassigned = new Set(yield* findSegments(grid, pixels));
-  const minSegmentCount = (MIN_LINE_COVERAGE * Math.min(grid.width, grid.height)) / BLOCK_PX;
+export function* findGridLines(contrast: Contrast, pixels: Int32Array): Task<Line[]> {
+  const unassigned = new Set(yield* findSegments(contrast, pixels));
+  const minSegmentCount =
+    (MIN_LINE_COVERAGE * Math.min(contrast.width, contrast.height)) / BLOCK_PX;
   const lines: Line[] = [];
   for (const first of unassigned) {
     unassigned.delete(first);

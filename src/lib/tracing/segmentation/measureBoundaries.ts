@@ -1,13 +1,13 @@
 import type { Grid } from '../raster/grid';
 import { forEachChunk, type Task } from '../task';
-import { type Cells, NO_CELL } from './splitIntoCells';
+import { type Cells, NO_CELL, SOLID_CELL } from './splitIntoCells';
 
 /** The contact between two cells, in pixel edges. */
 export interface Boundary {
   firstCell: number;
   secondCell: number;
   /** The part that runs along a mark. */
-  wallLength: number;
+  markLength: number;
   /** The part that runs across blank paper. */
   openLength: number;
 }
@@ -41,18 +41,18 @@ export function* measureBoundaries(grid: Grid, cells: Cells, marks: Uint8Array):
     const isAscending = labels[index] < labels[neighbour];
     const firstCell = labels[isAscending ? index : neighbour];
     const secondCell = labels[isAscending ? neighbour : index];
-    if (firstCell === NO_CELL) {
+    if (firstCell === NO_CELL || firstCell === SOLID_CELL) {
       return;
     }
     const boundariesOfCell = (boundariesByCell[secondCell] ??= new Map());
     let boundary = boundariesOfCell.get(firstCell);
     if (!boundary) {
-      boundary = { firstCell, secondCell, wallLength: 0, openLength: 0 };
+      boundary = { firstCell, secondCell, markLength: 0, openLength: 0 };
       boundariesOfCell.set(firstCell, boundary);
       boundaries.push(boundary);
     }
     if (marks[index] || marks[neighbour]) {
-      boundary.wallLength++;
+      boundary.markLength++;
     } else {
       boundary.openLength++;
     }

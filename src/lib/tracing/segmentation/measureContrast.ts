@@ -3,8 +3,9 @@ import type { Task } from '../task';
 import type { RgbaImage } from '../types';
 import { estimatePaper, PAPER_BLOCK_PX, type PaperColours } from './estimatePaper';
 
-/** A pixel is blank if every channel has at least this fraction of the paper's value. */
-const MIN_BLANK_RATIO = 0.93;
+/** A mark is darker than the paper by this fraction, and by this multiple of the paper's noise. */
+const MIN_CONTRAST = 0.07;
+const MIN_CONTRAST_TO_NOISE_RATIO = 3;
 /** Fill differs from grey by this much between its strongest and weakest channel. */
 const MIN_FILL_CHROMA = 0.14;
 /** A coloured pixel that is darker than this is ink drawn over fill. */
@@ -22,17 +23,18 @@ export interface Contrast extends Grid {
 function measureSpan(
   data: RgbaImage['data'],
   { darkness, shaded, fill }: Contrast,
-  { channels }: PaperColours,
+  { channels, noise }: PaperColours,
   block: number,
   start: number,
   end: number,
 ): void {
+  const blankRatio = 1 - Math.max(MIN_CONTRAST, MIN_CONTRAST_TO_NOISE_RATIO * noise);
   const paperRed = channels[0][block];
   const paperGreen = channels[1][block];
   const paperBlue = channels[2][block];
-  const minRed = (paperRed * MIN_BLANK_RATIO) | 0;
-  const minGreen = (paperGreen * MIN_BLANK_RATIO) | 0;
-  const minBlue = (paperBlue * MIN_BLANK_RATIO) | 0;
+  const minRed = (paperRed * blankRatio) | 0;
+  const minGreen = (paperGreen * blankRatio) | 0;
+  const minBlue = (paperBlue * blankRatio) | 0;
   for (let offset = start * 4, endOffset = end * 4; offset < endOffset; offset += 4) {
     if (data[offset] >= minRed && data[offset + 1] >= minGreen && data[offset + 2] >= minBlue) {
       continue;
@@ -44,7 +46,7 @@ function measureSpan(
     const chroma = brightness - Math.min(red, green, blue);
     if (chroma >= MIN_FILL_CHROMA && brightness >= MIN_FILL_BRIGHTNESS) {
       fill[offset >> 2] = 1;
-    } else if (brightness < MIN_BLANK_RATIO) {
+    } else if (brightness < blankRatio) {
       darkness[offset >> 2] = (1 - brightness) * 255;
       shaded[offset >> 2] = 1;
     }

@@ -1,9 +1,9 @@
+import { labelCells } from '../labelling/labelCells';
 import { measureDistanceInside } from '../raster/distanceField';
 import { clamp } from '../raster/grid';
 import type { Task } from '../task';
 import type { PreparedSurvey, SurveyImage } from '../types';
 import { buildPassageMask } from './buildPassageMask';
-import { classifyCells } from './classifyCells';
 import { detectInk } from './detectInk';
 import { measureBoundaries } from './measureBoundaries';
 import { measureContrast } from './measureContrast';
@@ -30,11 +30,11 @@ export function* segmentSurvey(image: SurveyImage): Task<PreparedSurvey> {
   if (data.length !== width * height * 4) {
     throw new RangeError(`pixels.data has ${data.length} bytes; expected ${width * height * 4}`);
   }
-  const grid = { width, height };
   const scaleX = image.imageWidth / width;
   const scaleY = image.imageHeight / height;
   const metresPerWorkingPixel =
     image.metresPerPixel === null ? null : image.metresPerPixel * scaleX;
+  const grid = { width, height, metresPerWorkingPixel };
   const searchRadiusPx = chooseSearchRadiusPx(metresPerWorkingPixel);
 
   const contrast = yield* measureContrast(image.pixels);
@@ -47,7 +47,7 @@ export function* segmentSurvey(image: SurveyImage): Task<PreparedSurvey> {
   yield 0.7;
   const boundaries = yield* measureBoundaries(grid, cells, marks);
   yield 0.8;
-  const cellStates = yield* classifyCells(boundaries, cells.openAreas, searchRadiusPx);
+  const cellStates = yield* labelCells(cells, boundaries, searchRadiusPx);
   yield 0.9;
   const passageMask = yield* buildPassageMask(grid, cells, cellStates);
   yield 0.95;

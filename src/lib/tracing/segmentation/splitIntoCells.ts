@@ -4,8 +4,10 @@ import { fillBorder, getNeighbourOffsets, type Grid } from '../raster/grid';
 import { forEachChunk, PIXELS_PER_CHUNK, type Task } from '../task';
 
 export const NO_CELL = 0;
-/** The one cell that holds all colour fill and solid ink. */
+/** The one cell that holds all colour fill. */
 export const FILL_CELL = 1;
+/** The one cell that holds all solid ink. */
+export const SOLID_CELL = 2;
 /** Ink this far from any paper is a solid passage, not a wall line. */
 const MIN_SOLID_DEPTH_PX = 4;
 
@@ -14,20 +16,27 @@ export interface Cells {
   labels: Int32Array;
   /** For each cell, its area beyond the search radius from any mark. Its length is the cell count. */
   openAreas: number[];
+  /** For each cell, its greatest distance from a mark, up to the search radius. */
+  radii: number[];
   /** The paper within the search radius of a mark. */
   paperPixels: Int32Array;
   markPixels: Int32Array;
 }
 
+function addCell({ radii, openAreas }: Cells, radiusPx: number, openArea: number): number {
+  radii.push(radiusPx);
+  return openAreas.push(openArea) - 1;
+}
+
 /** Gives one cell to each connected area that is beyond the search radius. */
-function* labelOpenAreas(grid: Grid, distances: Uint8Array, cells: Cells): Task {
-  const isOpen = new Uint8Array(distances.length).fill(1);
+function* labelOpenAreas(grid: Grid, cells: Cells, searchRadiusPx: number): Task {
+  const isOpen = new Uint8Array(cells.labels.length).fill(1);
   fillBorder(grid, isOpen, 0);
   for (const pixels of [cells.paperPixels, cells.markPixels]) {
     yield* forEachChunk(pixels, chunk => clearPixels(isOpen, chunk));
   }
   for (const { runs, area } of yield* findComponents(grid, isOpen, 1)) {
-    yield* paintRuns(cells.labels, runs, cells.openAreas.push(area) - 1);
+    yield* paintRuns(cells.labels, runs, addCell(cells, searchRadiusPx, area));
   }
 }
 
@@ -77,7 +86,7 @@ function findUphillNeighbour(distances: Uint8Array, offsets: number[], index: nu
 function labelRidge(cells: Cells, distances: Uint8Array, offsets: number[], seed: number): void {
   const { labels } = cells;
   const distance = distances[seed];
-  const cell = cells.openAreas.push(0) - 1;
+  const cell = addCell(cells, distance, 0);
   const queue = [seed];
   labels[seed] = cell;
   for (let position = 0; position < queue.length && position < PIXELS_PER_CHUNK; position++) {
@@ -102,14 +111,14 @@ function* labelInk(grid: Grid, ink: Uint8Array, labels: Int32Array): Task {
   yield* forEachChunk(order, chunk =>
     chunk.forEach(index => {
       const depth = depths[index];
-      let label = depth >= MIN_SOLID_DEPTH_PX ? FILL_CELL : NO_CELL;
+      let label = NO_CELL;
       for (let direction = 0; direction < 8 && label !== FILL_CELL; direction++) {
         const neighbour = index + offsets[direction];
         if (depths[neighbour] < depth && (label === NO_CELL || labels[neighbour] === FILL_CELL)) {
           label = labels[neighbour];
         }
       }
-      labels[index] = label;
+      labels[index] = depth >= MIN_SOLID_DEPTH_PX && label !== FILL_CELL ? SOLID_CELL : label;
     }),
   );
 }
@@ -126,11 +135,12 @@ export function* splitIntoCells(
   const { distances, order } = yield* measureDistanceOutside(grid, marks, searchRadiusPx);
   const cells = {
     labels: new Int32Array(marks.length),
-    openAreas: [0, 0],
+    openAreas: [0, 0, 0],
+    radii: [0, 0, 0],
     paperPixels: order,
     markPixels: yield* listPixels(grid, marks),
   };
-  yield* labelOpenAreas(grid, distances, cells);
+  yield* labelOpenAreas(grid, cells, searchRadiusPx);
   const offsets = getNeighbourOffsets(grid);
   for (let end = order.length; end > 0; end -= PIXELS_PER_CHUNK / 2) {
     labelDownhill(cells, distances, offsets, Math.max(0, end - PIXELS_PER_CHUNK / 2), end);

@@ -1,41 +1,69 @@
+import { getQuantile } from '../raster/getQuantile';
 import type { Line } from './findGridLines';
 import type { Contrast } from './measureContrast';
 
-const HALF_WIDTH_PX = 2;
-/** The line's own darkness is this quantile of its cross-sections; darker ones include a wall. */
-const LINE_QUANTILE = 0.7;
+/** The line is drawn where it is unbroken for this long; anything shorter is a wall across it. */
+const MIN_DRAWN_LENGTH_PX = 20;
+/** A cross-section this much darker than the line's median includes a wall. */
+const MIN_WALL_DARKNESS_RATIO = 1.5;
 
-/** Subtracts the darkness of `line` along it, so that darker walls that cross it remain. */
-export function subtractLine({ width, height, darkness }: Contrast, line: Line): void {
-  const { centre, direction } = line;
+/** The pixels of a line, and the index step that is perpendicular to it. */
+function rasteriseLine(
+  { width, height }: Contrast,
+  { centre, direction }: Line,
+  marginPx: number,
+): { indices: number[]; acrossStride: number } {
   const isHorizontal = Math.abs(direction.x) >= Math.abs(direction.y);
   const [length, breadth, alongStride, acrossStride] = isHorizontal
     ? [width, height, 1, width]
     : [height, width, width, 1];
   const slope = isHorizontal ? direction.y / direction.x : direction.x / direction.y;
   const intercept = isHorizontal ? centre.y - slope * centre.x : centre.x - slope * centre.y;
-
-  const centres: number[] = [];
-  const peaks: number[] = [];
+  const indices: number[] = [];
   for (let along = 0; along < length; along++) {
     const across = Math.round(intercept + slope * along);
-    if (across >= HALF_WIDTH_PX && across < breadth - HALF_WIDTH_PX) {
-      const index = along * alongStride + across * acrossStride;
-      centres.push(index);
-      peaks.push(
-        Math.max(darkness[index - acrossStride], darkness[index], darkness[index + acrossStride]),
-      );
+    if (across >= marginPx && across < breadth - marginPx) {
+      indices.push(along * alongStride + across * acrossStride);
     }
   }
-  const lineDarkness = Uint8Array.from(peaks).sort()[Math.floor(peaks.length * LINE_QUANTILE)];
-  centres.forEach((centreIndex, position) => {
-    const isCrossed = peaks[position] > 1.4 * lineDarkness;
-    for (let step = -HALF_WIDTH_PX; step <= HALF_WIDTH_PX; step++) {
-      const index = centreIndex + step * acrossStride;
-      const isLine = !isCrossed && Math.abs(step) < HALF_WIDTH_PX;
-      if (isLine || darkness[index] <= lineDarkness) {
+  return { indices, acrossStride };
+}
+
+/** Returns the positions in `peaks` that belong to long unbroken stretches. */
+function findDrawnPositions(peaks: number[]): number[] {
+  const positions: number[] = [];
+  let start = 0;
+  for (let end = 0; end <= peaks.length; end++) {
+    if (end === peaks.length || peaks[end] === 0) {
+      for (let position = start; position < end && end - start >= MIN_DRAWN_LENGTH_PX; position++) {
+        positions.push(position);
+      }
+      start = end + 1;
+    }
+  }
+  return positions;
+}
+
+/** Erases `line` from `contrast.darkness`, and keeps the darker walls that cross it. */
+export function subtractLine(contrast: Contrast, line: Line): void {
+  const { darkness } = contrast;
+  const halfWidthPx = Math.round(2 * line.thicknessPx) + 1;
+  const { indices, acrossStride } = rasteriseLine(contrast, line, halfWidthPx);
+  const peaks = indices.map(index =>
+    Math.max(darkness[index - acrossStride], darkness[index], darkness[index + acrossStride]),
+  );
+  const positions = findDrawnPositions(peaks);
+  const lineDarkness = getQuantile(
+    new Uint8Array(positions.map(position => peaks[position])).sort(),
+    0.5,
+  );
+  const minWallDarkness = MIN_WALL_DARKNESS_RATIO * lineDarkness;
+  for (const position of positions) {
+    for (let step = -halfWidthPx; step <= halfWidthPx; step++) {
+      const index = indices[position] + step * acrossStride;
+      if (darkness[index] < minWallDarkness) {
         darkness[index] = 0;
       }
     }
-  });
+  }
 }
