@@ -7,7 +7,8 @@ import {
 } from '../cave/geometry';
 import { indexById } from '../cave/indexById';
 import type { CaveMap, Passage, Point } from '../cave/types';
-import { computeBounds, intersectsBounds } from '../map/bounds';
+import { computeBounds, containsPoint, intersectsBounds } from '../map/bounds';
+import type { Bounds } from '../map/types';
 
 // The lengths below are multiples of `tolerancePx`.
 const SAMPLE_SPACING = 0.5;
@@ -59,15 +60,29 @@ function samplePolyline(points: readonly Point[], spacingPx: number): Sample[] {
   return samples;
 }
 
+function computePaddedBounds(points: readonly Point[], paddingPx: number): Bounds {
+  const { minX, minY, maxX, maxY } = computeBounds(points);
+  return {
+    minX: minX - paddingPx,
+    minY: minY - paddingPx,
+    maxX: maxX + paddingPx,
+    maxY: maxY + paddingPx,
+  };
+}
+
 /** Returns each run of consecutive samples that stay close to `points`. */
 function findCloseRuns(samples: Sample[], points: Point[], tolerancePx: number): Sample[][] {
+  const releasePx = RELEASE_DISTANCE * tolerancePx;
+  const bounds = computePaddedBounds(points, releasePx);
   const runs: Sample[][] = [[]];
   for (const sample of samples) {
-    const { distancePx } = projectOntoPolyline(points, sample);
+    const distancePx = containsPoint(bounds, sample)
+      ? projectOntoPolyline(points, sample).distancePx
+      : Infinity;
     const currentRun = runs[runs.length - 1];
     if (distancePx <= tolerancePx) {
       currentRun.push(sample);
-    } else if (distancePx > RELEASE_DISTANCE * tolerancePx && currentRun.length > 0) {
+    } else if (distancePx > releasePx && currentRun.length > 0) {
       runs.push([]);
     }
   }
@@ -160,11 +175,7 @@ function groupConsecutive(overlaps: Overlap[]): Overlap[][] {
 export function findOverlaps(caveMap: CaveMap, line: Passage, tolerancePx: number): Overlap[] {
   const nodesById = indexById(caveMap.nodes);
   const samples = samplePolyline(getPassagePoints(line, nodesById), SAMPLE_SPACING * tolerancePx);
-  const { minX, minY, maxX, maxY } = computeBounds(samples);
-  const searchBounds = computeBounds([
-    { x: minX - tolerancePx, y: minY - tolerancePx },
-    { x: maxX + tolerancePx, y: maxY + tolerancePx },
-  ]);
+  const searchBounds = computePaddedBounds(samples, tolerancePx);
   // A newer passage can still be a straight line that waits for the tracer.
   const olderPassages = caveMap.passages.slice(0, caveMap.passages.indexOf(line));
   const candidates = olderPassages.flatMap(passage => {
