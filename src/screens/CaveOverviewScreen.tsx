@@ -98,7 +98,7 @@ function CaveOverview({ caveMap, applyEdit }: ReadyCaveMap): ReactElement {
       subtitle={`${formatCount(nodes.length, 'station')} · ${formatCount(graph.exitIndices.length, 'exit')}`}
       actions={<EscapeButton caveId={caveId} />}
     >
-      {nodes.length > 0 && (
+      {nodes.length > 0 && !escapeView && (
         <MapCheckBanner
           caveMap={caveMap}
           onFocusNodes={highlight.showNodes}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { CaveMapGate } from '../components/cave/CaveMapGate';
 import { EscapeButton } from '../components/common/EscapeButton';
@@ -10,6 +10,7 @@ import { PANEL_OVERLAP } from '../components/common/Panel';
 import { Screen } from '../components/common/Screen';
 import { CaveMapView } from '../components/map/CaveMapView';
 import { MapButton } from '../components/map/MapButton';
+import type { CaveMapViewHandle } from '../components/map/types';
 import { PlanPanel } from '../components/routes/PlanPanel';
 import { buildRouteLayers } from '../components/routes/routeLayers';
 import { suggestRouteName } from '../components/routes/routeTexts';
@@ -45,14 +46,19 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
   const navigation = useNavigation();
   const startRoute = useStartRoute();
   const { paceMPerMin } = useSettings().settings;
-  const collapsedLayout = useIsShortScreen() ? 'compact' : 'collapsed';
+  const isShortScreen = useIsShortScreen();
+  const mapRef = useRef<CaveMapViewHandle>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isNaming, setIsNaming] = useState(false);
-  const layout = isExpanded ? 'expanded' : collapsedLayout;
+  // The view stays still while stations are tapped, but one from the list may be anywhere.
+  const [isFittedToRoute, setIsFittedToRoute] = useState(routeId !== undefined);
 
   const savedRoute = caveMap.routes.find(route => route.id === routeId);
   const planner = useRoutePlanner(caveMap, savedRoute);
-  const stopPicker = useStopPicker(caveMap.nodes, planner);
+  const stopPicker = useStopPicker(caveMap.nodes, planner, () => {
+    setIsFittedToRoute(true);
+    mapRef.current?.zoomToPoints([]);
+  });
   const { draft, plan } = planner;
   const hasBothEnds = draft.startNodeId !== null && draft.endNodeId !== null;
   const path = plan.status === 'found' ? plan.path : null;
@@ -75,7 +81,9 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
   return (
     <Screen title={TITLE} subtitle={cave.name} actions={<EscapeButton caveId={cave.id} />}>
       <CaveMapView
+        ref={mapRef}
         caveMap={caveMap}
+        fitPoints={isFittedToRoute || isExpanded ? layers.lines[0]?.points : undefined}
         {...layers}
         isMuted={path !== null}
         insets={{ bottom: PANEL_OVERLAP }}
@@ -87,7 +95,7 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
               label="Compass"
               onPress={() => navigation.navigate('Compass')}
             />
-            {layout === 'compact' && hasBothEnds && (
+            {isShortScreen && !isExpanded && hasBothEnds && (
               <MapButton
                 icon={MapPinPlus}
                 label="Add a via point"
@@ -99,7 +107,7 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
       />
       <PlanPanel
         planner={planner}
-        layout={layout}
+        isExpanded={isExpanded}
         onExpandedChange={setIsExpanded}
         onChooseStop={stopPicker.openList}
         onSave={() => setIsNaming(true)}

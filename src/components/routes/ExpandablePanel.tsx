@@ -71,8 +71,6 @@ export function ExpandablePanel({
               <View style={styles.titleRow}>
                 <AppText
                   variant={titleVariant}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
                   style={[styles.title, titleVariant === 'figure' && styles.figure]}
                 >
                   {title}

@@ -35,7 +35,7 @@ export function HazardList({ hazards }: { hazards: readonly HazardSummary[] }): 
       {hazards.map(hazard => (
         <View key={hazard.type} accessible style={styles.row}>
           <Icon icon={HAZARD_ICONS[hazard.type]} color="warningText" size={20} />
-          <AppText>{formatHazardName(hazard)}</AppText>
+          <AppText style={styles.name}>{formatHazardName(hazard)}</AppText>
           <AppText variant="bodyBold" align="right" style={styles.lengths}>
             {formatHazardLengths(hazard, lengthUnit)}
           </AppText>
@@ -48,5 +48,6 @@ export function HazardList({ hazards }: { hazards: readonly HazardSummary[] }): 
 const styles = StyleSheet.create({
   card: { padding: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  lengths: { flex: 1 },
+  name: { flexShrink: 1 },
+  lengths: { flex: 1, minWidth: 64 },
 });

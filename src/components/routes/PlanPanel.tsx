@@ -16,12 +16,12 @@ import { PlanNoticeList } from './PlanNoticeList';
 import { RouteOptionChips } from './RouteOptionChips';
 import { StopBar, StopList } from './RouteStops';
 import { describePlan, formatHazardName } from './routeTexts';
+import { useIsShortScreen } from './useIsShortScreen';
 import type { RoutePlanner } from './useRoutePlanner';
 
 interface PlanPanelProps {
   planner: RoutePlanner;
-  /** `compact` is the collapsed panel of a short screen. */
-  layout: 'compact' | 'collapsed' | 'expanded';
+  isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
   onChooseStop: (slot: StopSlot) => void;
   onSave: () => void;
@@ -29,19 +29,21 @@ interface PlanPanelProps {
 
 export function PlanPanel({
   planner,
-  layout,
+  isExpanded,
   onExpandedChange,
   onChooseStop,
   onSave,
 }: PlanPanelProps): ReactElement {
   const { paceMPerMin, lengthUnit } = useSettings().settings;
   const { plan, draft, setDraft } = planner;
-  const isCompact = layout === 'compact';
-  const isExpanded = layout === 'expanded';
+  const isShortScreen = useIsShortScreen();
+  const isCompact = isShortScreen && !isExpanded;
   const foundPlan = plan.status === 'found' ? plan : null;
   const detailedPlan = isExpanded ? foundPlan : null;
   const { title, detail } = describePlan(plan, paceMPerMin, lengthUnit);
   const hazardText = foundPlan?.hazards.map(formatHazardName).join(' · ') ?? '';
+  // On a short screen, only the expanded panel lists the via points.
+  const hasStops = !detailedPlan || (isShortScreen && draft.viaNodeIds.length > 0);
   const Stops = isCompact ? StopBar : StopList;
 
   const subtitle = (
@@ -75,8 +77,8 @@ export function PlanPanel({
         planner={planner}
         onExpand={isExpanded ? undefined : () => onExpandedChange(true)}
       />
-      <Stops planner={planner} onChooseStop={onChooseStop} />
-      <RouteOptionChips planner={planner} />
+      {hasStops && <Stops planner={planner} onChooseStop={onChooseStop} />}
+      {!detailedPlan && <RouteOptionChips planner={planner} />}
       {detailedPlan && (
         <>
           <AppText variant="heading" role="heading" style={styles.heading}>
@@ -104,7 +106,7 @@ export function PlanPanel({
     >
       <FlatList
         // Remounting scrolls a collapsed panel back to its warnings.
-        key={layout}
+        key={String(isExpanded)}
         data={detailedPlan?.itinerary.steps}
         renderItem={({ item, index }) => (
           <PlannedStepRow

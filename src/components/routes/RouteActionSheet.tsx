@@ -66,7 +66,7 @@ export function RouteActionSheet({
           items={[
             {
               label: 'Replan',
-              description: 'See its steps and hazards, or change it',
+              description: 'Review or change it',
               icon: RouteIcon,
               onPress: replanAndClose,
             },

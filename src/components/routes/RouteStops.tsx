@@ -61,7 +61,9 @@ export function StopList({ planner, onChooseStop }: RouteStopsProps): ReactEleme
         <View style={styles.addIcon}>
           <Icon icon={Plus} color="accentText" size={20} />
         </View>
-        <AppText color="accentText">Add a via point</AppText>
+        <AppText color="accentText" style={styles.addLabel}>
+          Add a via point
+        </AppText>
       </Touchable>
     </Card>
   );
@@ -90,5 +92,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   removeButton: { marginRight: -12 },
   addButton: { gap: 12, minHeight: TOUCH_TARGET.regular },
+  addLabel: { flexShrink: 1 },
   addIcon: { alignItems: 'center', width: STOP_BADGE_SIZE_DP },
 });

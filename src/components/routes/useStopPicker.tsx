@@ -33,7 +33,11 @@ interface StopPicker {
 }
 
 /** Lets the user choose the planner's stops on the map or from the list of stations. */
-export function useStopPicker(nodes: CaveNode[], { draft, setDraft }: RoutePlanner): StopPicker {
+export function useStopPicker(
+  nodes: CaveNode[],
+  { draft, setDraft }: RoutePlanner,
+  onListSelect: () => void,
+): StopPicker {
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
 
   function closeSheet(): void {
@@ -70,7 +74,10 @@ export function useStopPicker(nodes: CaveNode[], { draft, setDraft }: RoutePlann
             title={LIST_TITLES[sheet.slot.role]}
             nodes={nodes}
             selectedNodeId={getStopNodeId(draft, sheet.slot) ?? undefined}
-            onSelect={nodeId => applyDraft(setStop(draft, sheet.slot, nodeId))}
+            onSelect={nodeId => {
+              applyDraft(setStop(draft, sheet.slot, nodeId));
+              onListSelect();
+            }}
             onClose={closeSheet}
           />
         );
