@@ -1,5 +1,9 @@
 import { convertToRadians } from '../../src/lib/angles';
-import { FILE_HEAD_BYTE_COUNT, type OutputFormat } from '../../src/lib/import/fileFormat';
+import {
+  FILE_HEAD_BYTE_COUNT,
+  FILE_TAIL_BYTE_COUNT,
+  type OutputFormat,
+} from '../../src/lib/import/fileFormat';
 import { ImportError } from '../../src/lib/import/ImportError';
 import { reduceSize, rotateSize } from '../../src/lib/import/sizes';
 import type { ImageFile, ImageService, PickedFile } from '../../src/services/images';
@@ -14,6 +18,12 @@ function chooseFile(accept: string): Promise<File | null> {
     input.oncancel = () => resolve(null);
     input.click();
   });
+}
+
+async function readLatin1(blob: Blob): Promise<string> {
+  return Array.from(new Uint8Array(await blob.arrayBuffer()), byte =>
+    String.fromCharCode(byte),
+  ).join('');
 }
 
 async function decodeImage(uri: string): Promise<ImageBitmap> {
@@ -45,8 +55,11 @@ export function createImageService(simulator: Simulator, files: BrowserFileStore
 
     async readFileInfo(uri) {
       const blob = await readBlob(uri);
-      const headBytes = new Uint8Array(await blob.slice(0, FILE_HEAD_BYTE_COUNT).arrayBuffer());
-      return { sizeBytes: blob.size, head: String.fromCharCode(...headBytes) };
+      return {
+        sizeBytes: blob.size,
+        head: await readLatin1(blob.slice(0, FILE_HEAD_BYTE_COUNT)),
+        tail: await readLatin1(blob.slice(-FILE_TAIL_BYTE_COUNT)),
+      };
     },
 
     readImageSize: uri =>

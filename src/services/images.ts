@@ -1,4 +1,4 @@
-import type { OutputFormat } from '../lib/import/fileFormat';
+import type { FileInfo, OutputFormat } from '../lib/import/fileFormat';
 import type { Rect, RotationDeg } from '../lib/import/sizes';
 import type { Size } from '../lib/map/types';
 
@@ -14,12 +14,6 @@ export interface PickedFile {
   uri: string;
   /** Null when the source has no meaningful name, as with a photo. */
   name: string | null;
-}
-
-export interface FileInfo {
-  sizeBytes: number;
-  /** The first FILE_HEAD_BYTE_COUNT bytes, one per character. */
-  head: string;
 }
 
 /** The size is that of the upright image, after its EXIF orientation. */

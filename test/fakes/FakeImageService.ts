@@ -17,6 +17,8 @@ export interface FakeFile extends Size {
   name?: string;
   sizeBytes?: number;
   isCorrupt?: boolean;
+  /** Applies to a PNG, which still decodes, as on Android. */
+  isTruncated?: boolean;
   isLocked?: boolean;
   pageCount?: number;
   /** On a rendered image: the PDF page and the transform that produced it. */
@@ -32,6 +34,8 @@ const SIGNATURES: Record<FakeFile['format'], string> = {
   pdf: '%PDF-1.7',
   text: 'Trip report',
 };
+
+const PNG_END_CHUNK = '\0\0\0\0IEND';
 
 export class FakeImageService implements ImageService {
   /** What the user does in the next picker: chooses a file, cancels (null) or meets an error. */
@@ -69,8 +73,8 @@ export class FakeImageService implements ImageService {
   }
 
   async readFileInfo(uri: string) {
-    const { sizeBytes = 1e6, format } = this.readFile(uri);
-    return { sizeBytes, head: SIGNATURES[format] };
+    const { sizeBytes = 1e6, format, isTruncated } = this.readFile(uri);
+    return { sizeBytes, head: SIGNATURES[format], tail: isTruncated ? '' : PNG_END_CHUNK };
   }
 
   async readImageSize(uri: string) {

@@ -12,8 +12,8 @@ import { assertFileNotTooLarge } from '../../lib/import/limits';
 import type { PickedFile } from '../../services/images';
 import { convertCopyResponse, convertLibraryResponse } from './libraryResults';
 
-/** The copy's name is fixed because the PDF renderer does not percent-decode a URI on Android. */
-const COPY_FILE_NAME = 'survey';
+/** Fixed, because the PDF renderer does not percent-decode a URI on Android. */
+const COPY_FILE_NAME = 'survey.bin';
 
 export async function pickFromLibrary(): Promise<PickedFile | null> {
   const response = await launchImageLibrary({

@@ -3,8 +3,8 @@ import { getUnrotatedCrop, type Framing } from './framing';
 import { MAX_STORED_EDGE_PX } from './limits';
 import { getLongEdgePx, type Rect } from './sizes';
 
-/** 268 MB at four bytes a pixel. */
-export const MAX_DECODED_PIXEL_COUNT = 8192 * 8192;
+/** 400 MB at four bytes a pixel. A larger source is cropped from a half-size copy. */
+export const MAX_DECODED_PIXEL_COUNT = 100e6;
 
 /**
  * Returns the long edge to scale the whole source to, so that its crop comes out at

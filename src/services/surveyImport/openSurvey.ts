@@ -1,6 +1,7 @@
 import {
   detectSurveyFormat,
   getIntermediateFormat,
+  isTruncated,
   type SurveyFormat,
 } from '../../lib/import/fileFormat';
 import { ImportError } from '../../lib/import/ImportError';
@@ -47,7 +48,8 @@ export function openSurvey(services: ImportServices, file: PickedFile): Promise<
   const { images, fileStore } = services;
   return runImportStep(fileStore, 'corruptFile', async () => {
     await assertFreeSpace(fileStore);
-    const { sizeBytes, head } = await images.readFileInfo(file.uri);
+    const fileInfo = await images.readFileInfo(file.uri);
+    const { sizeBytes, head } = fileInfo;
     if (sizeBytes === 0) {
       throw new ImportError('emptyFile', `${file.uri} has 0 bytes`);
     }
@@ -55,6 +57,9 @@ export function openSurvey(services: ImportServices, file: PickedFile): Promise<
     const format = detectSurveyFormat(head);
     if (format === null) {
       throw new ImportError('unsupportedFormat', `${file.uri} has no known signature`);
+    }
+    if (isTruncated(format, fileInfo)) {
+      throw new ImportError('corruptFile', `${file.uri} ends early, at ${sizeBytes} bytes`);
     }
     if (format === 'pdf') {
       return openPdfPage(services, { file, pageCount: await images.readPdfPageCount(file.uri) }, 0);

@@ -1,5 +1,9 @@
 import sharp from 'sharp';
-import { detectSurveyFormat, getIntermediateFormat } from '../../../src/lib/import/fileFormat';
+import {
+  detectSurveyFormat,
+  getIntermediateFormat,
+  isTruncated,
+} from '../../../src/lib/import/fileFormat';
 
 async function encodeImage(format: 'jpeg' | 'png' | 'webp' | 'tiff' | 'gif') {
   const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } });
@@ -29,3 +33,21 @@ test.each(['png', 'webp', 'heic'] as const)(
     expect(getIntermediateFormat(format)).toBe('png');
   },
 );
+
+describe.each(['png', 'webp'] as const)('a real %s file', format => {
+  function checkTruncation(bytes: string) {
+    return isTruncated(format, { sizeBytes: bytes.length, head: bytes, tail: bytes });
+  }
+
+  test('is complete', async () => {
+    expect(checkTruncation(await encodeImage(format))).toBe(false);
+  });
+
+  test('is complete with data appended', async () => {
+    expect(checkTruncation(`${await encodeImage(format)}trailer`)).toBe(false);
+  });
+
+  test('is truncated without its last bytes', async () => {
+    expect(checkTruncation((await encodeImage(format)).slice(0, -8))).toBe(true);
+  });
+});
