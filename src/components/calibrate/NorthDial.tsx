@@ -64,6 +64,7 @@ export function NorthDial({ northOffsetDeg, onChange }: NorthDialProps): ReactEl
           <NorthArrow radius={radius} northOffsetDeg={northOffsetDeg} />
           <GestureDetector gesture={gesture}>
             <View
+              testID="north-knob"
               accessible
               role="img"
               aria-label={`North arrow, at ${northOffsetDeg} degrees`}
@@ -92,7 +93,10 @@ function NorthArrow({ radius, northOffsetDeg }: NorthArrowProps): ReactElement {
   const tipY = KNOB_SIZE_DP / 2 + 2 - radius;
   const shaft = `M0 ${radius}V${tipY + 12}`;
   return (
-    <View style={[styles.arrow, { transform: [{ rotate: `${northOffsetDeg}deg` }] }]}>
+    <View
+      testID="north-arrow"
+      style={[styles.arrow, { transform: [{ rotate: `${northOffsetDeg}deg` }] }]}
+    >
       <Svg width={2 * half} height={2 * half} viewBox={`${-half} ${-half} ${2 * half} ${2 * half}`}>
         <Circle r={radius} fill="none" stroke={casing} strokeWidth={5} />
         <Circle r={radius} fill="none" stroke={ink} strokeWidth={1.5} strokeDasharray={[2, 5]} />

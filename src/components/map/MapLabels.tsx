@@ -9,6 +9,8 @@ import { useMapStyle } from './useMapStyle';
 
 // Text is drawn by <Text>, because SVG text on Android neither joins scripts nor draws emoji.
 
+/** Lets a label in a wide fallback font exceed its estimated width instead of being cut short. */
+const LABEL_SLACK_DP = 24;
 const MARKER_TEXT_BOX_DP = 28;
 
 export function MapLabels(scene: LabelScene): ReactElement {
@@ -26,7 +28,10 @@ export function MapLabels(scene: LabelScene): ReactElement {
       {labels.map(({ nodeId, text, box }) => (
         <View
           key={nodeId}
-          style={[styles.box, { left: box.minX, top: box.minY, width: box.maxX - box.minX }]}
+          style={[
+            styles.box,
+            { left: box.minX, top: box.minY, width: box.maxX - box.minX + 2 * LABEL_SLACK_DP },
+          ]}
         >
           <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, textStyle]}>
             {text}
@@ -61,7 +66,7 @@ export function MarkerTexts({ markers }: { markers: readonly MapMarker[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  box: { position: 'absolute', alignItems: 'center' },
+  box: { position: 'absolute', marginLeft: -LABEL_SLACK_DP, alignItems: 'center' },
   label: {
     fontFamily: FONTS.bold,
     paddingHorizontal: LABEL_PADDING_DP,
