@@ -38,3 +38,8 @@ input[type='text'],
 textarea {
   outline: none;
 }
+
+/* A phone draws an <Svg> once and then transforms the bitmap. A browser does so only when asked. */
+[data-testid='map-drawing'] {
+  will-change: transform;
+}

@@ -15,6 +15,13 @@ import { createMotionSensors } from './services/motionSensors';
 import { createSystemService } from './services/system';
 import { Simulator } from './simulator/Simulator';
 
+/** A browser follows a tap with a click, which would land on a sheet that the tap has just opened. */
+function suppressClickAfterMapTap(event: TouchEvent): void {
+  if (event.cancelable && (event.target as Element).closest('[data-testid="map"]')) {
+    event.preventDefault();
+  }
+}
+
 /** The browser's counterpart of index.js: builds the stand-ins and hands them to the app. */
 export async function renderApp(root: Root): Promise<void> {
   const navigationRef = createNavigationContainerRef<RootStackParamList>();
@@ -44,6 +51,7 @@ export async function renderApp(root: Root): Promise<void> {
     );
   }
 
+  document.addEventListener('touchend', suppressClickAfterMapTap, { passive: false });
   root.render(<App services={services} navigationRef={navigationRef} />);
   window.keyValueStore = services.keyValueStore;
   window.simulator = simulator;

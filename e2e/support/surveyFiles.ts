@@ -5,8 +5,6 @@ import type { Point } from '../../src/lib/cave/types';
 import type { Size } from '../../src/lib/map/types';
 import { performStrokes } from './mapGestures';
 
-const FINGER_REST_MS = 200;
-
 export interface SurveyFile {
   name: string;
   buffer: Buffer;
@@ -66,13 +64,12 @@ export async function dragCropCorner(page: Page, label: string, offset: Point): 
   }
   const from = { x: handleBox.x + handleBox.width / 2, y: handleBox.y + handleBox.height / 2 };
   const to = { x: from.x + offset.x * imageBox.width, y: from.y + offset.y * imageBox.height };
-  // Releasing a moving finger starts a fling, and Chromium spends the next tap on stopping it.
-  await performStrokes(page, [{ from, to }], () => page.waitForTimeout(FINGER_REST_MS));
+  await performStrokes(page, [{ from, to }]);
 }
 
 /** Returns the stored image that the map on screen displays. */
 export async function readDisplayedSurvey(page: Page): Promise<Sharp> {
-  const image = page.getByTestId('map-survey').locator('img');
+  const image = page.getByTestId('map-full-size-image').locator('img');
   const dataUri = await image.evaluate(async ({ src }: HTMLImageElement) => {
     const reader = new FileReader();
     reader.readAsDataURL(await (await fetch(src)).blob());

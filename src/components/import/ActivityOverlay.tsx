@@ -23,12 +23,13 @@ export function ActivityOverlay({ activity }: { activity: Activity }): ReactElem
   return (
     <View
       aria-modal
+      accessibilityViewIsModal
       style={[StyleSheet.absoluteFill, styles.overlay, { backgroundColor: colors.scrim }]}
     >
       <Card>
         <View style={styles.row}>
           <ActivityIndicator color={colors.accentText} />
-          <AppText variant="bodyBold" aria-live="polite">
+          <AppText variant="bodyBold" aria-live="polite" style={styles.text}>
             {ACTIVITY_TEXTS[activity]}
           </AppText>
         </View>
@@ -46,4 +47,5 @@ export function ActivityOverlay({ activity }: { activity: Activity }): ReactElem
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'center', padding: SPACING.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flexShrink: 1 },
 });

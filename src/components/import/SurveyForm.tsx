@@ -108,7 +108,8 @@ export function SurveyForm({
             onPress={() => setFraming(rotateFraming)}
           />
           <Button
-            label="Reset crop"
+            label="Reset"
+            accessibilityLabel="Reset crop"
             icon={Maximize}
             variant="secondary"
             size="regular"
