@@ -15,8 +15,8 @@ import { calibrateCave } from '../lib/editing';
 import type { ScreenProps } from '../navigation/types';
 
 const STEP_SUBTITLES: Record<CalibrationStep, string> = {
-  scale: 'Step 1 of 2 · Scale',
-  north: 'Step 2 of 2 · North',
+  scale: 'Scale · 1 of 2',
+  north: 'North · 2 of 2',
 };
 
 export function CalibrateScreen({ route }: ScreenProps<'Calibrate'>): ReactElement {

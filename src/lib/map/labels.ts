@@ -43,7 +43,7 @@ export interface LabelLayout {
   pinPositions: readonly Point[];
 }
 
-/** Upper bounds of the advance widths in Atkinson Hyperlegible Bold and its fallback fonts. */
+/** Approximates the advance widths in Atkinson Hyperlegible Bold and its fallback fonts. */
 function estimateCharacterWidthEm(character: string): number {
   if (/[ iIjlftr1.,:;'’!()]/.test(character)) {
     return 0.42;
