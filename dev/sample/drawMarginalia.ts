@@ -35,7 +35,7 @@ function drawScaleBar(context: CanvasContext, metresPerUnit: number): void {
 
 function drawNorthArrow(context: CanvasContext, northOffsetDeg: number): void {
   context.save();
-  context.translate(1830, 1180);
+  context.translate(600, 2010);
   context.rotate(convertToRadians(northOffsetDeg));
   for (const [side, color] of [
     [-1, INK.wall],
