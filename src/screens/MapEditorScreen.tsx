@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { CaveMapGate } from '../components/cave/CaveMapGate';
 import { EscapeButton } from '../components/common/EscapeButton';
 import { Screen } from '../components/common/Screen';
@@ -17,31 +17,34 @@ const SAVE_STATUS_TEXTS = { saved: 'Saved', saving: 'Saving…', failed: 'Not sa
 
 type MapEditorScreenProps = ScreenProps<'MapEditor'>;
 
+/** Separate from the editor, so that a change of save status does not render the map. */
+function EditorFrame({ caveId, children }: { caveId: string; children: ReactNode }): ReactElement {
+  const { status } = useSaveStatus();
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={SAVE_STATUS_TEXTS[status]}
+      actions={<EscapeButton caveId={caveId} />}
+    >
+      {children}
+    </Screen>
+  );
+}
+
 function MapEditor({
   store,
   navigation,
   route,
 }: MapEditorScreenProps & { store: ReadyCaveMap }): ReactElement {
-  const { caveId, focusNodeIds } = route.params;
-  const { getCaveMap } = store;
-  const { status } = useSaveStatus();
+  const { caveId } = route.params;
   const [editor, dispatch] = useMapEditor(store);
   const mapRef = useRef<CaveMapViewHandle>(null);
   const isFinished = editor.state.isFinishing && editor.state.followQueue.length === 0;
 
-  const focusNodes = useCallback(
-    (nodeIds: readonly string[]): void => {
-      const focusedIds = new Set(nodeIds);
-      mapRef.current?.zoomToPoints(getCaveMap().nodes.filter(({ id }) => focusedIds.has(id)));
-    },
-    [getCaveMap],
-  );
-
-  useEffect(() => {
-    if (focusNodeIds) {
-      focusNodes(focusNodeIds);
-    }
-  }, [focusNodeIds, focusNodes]);
+  function focusNodes(nodeIds: readonly string[]): void {
+    const focusedIds = new Set(nodeIds);
+    mapRef.current?.zoomToPoints(editor.caveMap.nodes.filter(({ id }) => focusedIds.has(id)));
+  }
 
   useEffect(() => {
     if (isFinished) {
@@ -54,11 +57,7 @@ function MapEditor({
   useFocusEffect(useCallback(() => () => dispatch({ type: 'clearNotice' }), [dispatch]));
 
   return (
-    <Screen
-      title={TITLE}
-      subtitle={SAVE_STATUS_TEXTS[status]}
-      actions={<EscapeButton caveId={caveId} />}
-    >
+    <EditorFrame caveId={caveId}>
       <EditorMap
         editor={editor}
         dispatch={dispatch}
@@ -68,7 +67,7 @@ function MapEditor({
       />
       <EditorPanel editor={editor} dispatch={dispatch} />
       <EditorSheets editor={editor} dispatch={dispatch} onFocusNodes={focusNodes} />
-    </Screen>
+    </EditorFrame>
   );
 }
 

@@ -46,7 +46,8 @@ export function EditorMap({
         caveMap={editor.caveMap}
         {...layers}
         insets={{ bottom: PANEL_OVERLAP + overlayHeight }}
-        isDoubleTapZoomEnabled={false}
+        // In Delete, the second tap of a double tap would delete whatever lay beneath the first.
+        isDoubleTapZoomEnabled={editor.state.tool === 'delete'}
         hasMagnifier
         leftControls={
           <View style={styles.controlRow}>

@@ -22,7 +22,7 @@ const MIN_TOLERANCE_PX = 3;
 const MAX_TOLERANCE_PER_IMAGE_EDGE = 0.01;
 
 /** Returns the greatest distance between two lines that trace the same passage. */
-function computeTolerancePx({ imageWidth, imageHeight }: Cave, halfWidthPx: number): number {
+export function computeTolerancePx({ imageWidth, imageHeight }: Cave, halfWidthPx: number): number {
   const maxTolerancePx = MAX_TOLERANCE_PER_IMAGE_EDGE * Math.max(imageWidth, imageHeight);
   return Math.max(MIN_TOLERANCE_PX, Math.min(halfWidthPx, maxTolerancePx));
 }

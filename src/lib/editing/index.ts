@@ -1,8 +1,13 @@
 export { convertNodeToBend, deleteBend, insertBend, moveBend } from './bends';
 export { CapacityError } from './capacity';
-export { followLine, type FollowedLine, type FollowRequest } from './followLine';
+export {
+  computeTolerancePx,
+  followLine,
+  type FollowedLine,
+  type FollowRequest,
+} from './followLine';
 export { calibrateCave, computeLengthM, type Calibration } from './lengths';
-export { mergeOverlaps } from './mergeOverlaps';
+export { getNearestPassageId, mergeOverlaps } from './mergeOverlaps';
 export {
   addNode,
   addNodes,

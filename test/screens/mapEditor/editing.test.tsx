@@ -5,7 +5,7 @@ import { findBrokenRoutes } from '../../../src/lib/routing';
 import type { Settings } from '../../../src/lib/settings';
 import { buildDrawnCave, buildPoints } from '../../lib/editing/drawnCave';
 import { buildRoute } from '../../support/caveBuilders';
-import { dragOnMap, tapMap } from '../../support/mapGestures';
+import { dragOnMap, getMapTransform, tapMap, tapMapQuickly } from '../../support/mapGestures';
 import { openEditor } from '../../support/openEditor';
 import { enterText, pressControl } from '../../support/renderApp';
 
@@ -224,6 +224,16 @@ describe('Delete', () => {
   test('names the routes that it would break', async () => {
     await requestDeletionOfB();
     expect(screen.getByText('Way in')).toBeOnTheScreen();
+  });
+
+  test('a double tap deletes only one record', async () => {
+    const app = await openEditor({ ...CAVE_MAP, routes: [] });
+    await pressControl('Delete');
+    // Too far from A to snap to it, and near enough to hit it once the passage is gone.
+    const besideNodeA = { x: NODE_A.x + 20 / (await getMapTransform()).scale, y: NODE_A.y };
+    await tapMapQuickly([besideNodeA, besideNodeA]);
+    const { nodes, passages } = await app.readSavedMap();
+    expect([nodes.length, passages.length]).toEqual([3, 1]);
   });
 
   test('undo mends the routes that it broke', async () => {

@@ -141,6 +141,10 @@ export function reduceEditor(editor: Editor, action: EditorAction): Editor {
   if (action.type === 'clearNotice') {
     return updateState(editor, { notice: null, isFinishing: false });
   }
+  if (action.type === 'tap' && editor.state.sheet) {
+    // The second of two quick taps must not dismiss the question that the first one raised.
+    return editor;
+  }
   const cleared = updateState(editor, { sheet: null, notice: null, isFinishing: false });
   try {
     return reduceUserAction(cleared, action);

@@ -6,7 +6,7 @@ import type { LineKind, MapLine, MapMarker } from '../../map/types';
 import { formatCount, formatLength, type LengthUnit } from '../../units';
 import { getAttachedPassages, getEndNodes, getRecord } from '../records';
 import { getChainEnd, getSelectedNode, getSelectedPassages } from './state';
-import type { Editor, RecordTarget } from './types';
+import type { ChainLink, Editor, RecordTarget } from './types';
 
 export interface EditorLayers {
   lines: MapLine[];
@@ -33,6 +33,15 @@ function buildLines({ caveMap, state }: Editor): MapLine[] {
   });
 }
 
+/** Marks the bends of the passage being drawn, which shows that they did not become stations. */
+function buildBendMarkers(caveMap: CaveMap, chainEnd: ChainLink | undefined): MapMarker[] {
+  if (chainEnd?.vertexKind !== 'bend' || chainEnd.passageId === null) {
+    return [];
+  }
+  const { bendPoints } = getRecord(caveMap.passages, chainEnd.passageId);
+  return bendPoints.map((point, index) => ({ ...point, id: `bend-${index}`, kind: 'dot' }));
+}
+
 /** Only the selection can be dragged, so that a pan across a dense map never moves a station. */
 export function buildEditorLayers(editor: Editor): EditorLayers {
   const chainEnd = getChainEnd(editor);
@@ -44,7 +53,10 @@ export function buildEditorLayers(editor: Editor): EditorLayers {
     editor.state.editMode === 'multiSelect' ? undefined : getSelectedPassages(editor)[0];
   return {
     lines: buildLines(editor),
-    markers: activeNodes.map(({ id, x, y }) => ({ id, x, y, kind: 'halo' })),
+    markers: [
+      ...activeNodes.map(({ id, x, y }): MapMarker => ({ id, x, y, kind: 'halo' })),
+      ...buildBendMarkers(editor.caveMap, chainEnd),
+    ],
     draggableNodeIds: passage
       ? [passage.fromNodeId, passage.toNodeId]
       : activeNodes.map(({ id }) => id),

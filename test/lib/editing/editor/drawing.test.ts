@@ -86,6 +86,10 @@ describe('bends', () => {
     ]);
   });
 
+  test('the bends of the current line are marked as dots', () => {
+    expect(buildEditorLayers(bent).markers.map(({ kind }) => kind)).toEqual(['halo', 'dot', 'dot']);
+  });
+
   test('a second tap on the last bend keeps it as a station', () => {
     const editor = applyInputs(bent, [400, 200], [600, 200]);
     expect(countRecords(editor)).toEqual({ nodeCount: 3, passageCount: 2 });

@@ -24,6 +24,10 @@ test('stacked stations get a chooser that includes the pitch between them', () =
   });
 });
 
+test('a quick second tap does not dismiss the chooser', () => {
+  expect(applyInputs(EDITING, [500, 500], [900, 900]).state.sheet?.kind).toBe('chooser');
+});
+
 test('a passage can be tapped close to its station', () => {
   expect(applyInputs(EDITING, [120, 100]).state.sheet).toEqual({
     kind: 'passage',

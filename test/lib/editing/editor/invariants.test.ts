@@ -38,6 +38,9 @@ function completePendingStep(editor: Editor, x: number, y: number): Editor {
   if (sheet?.kind === 'deletion') {
     return applyInputs(editor, { type: 'confirmDeletion', target: sheet.target });
   }
+  if (sheet) {
+    return applyInputs(editor, { type: 'setSheet', sheet: null });
+  }
   if (followQueue.length > 0) {
     const [request] = followQueue;
     const line = { bendPoints: [{ x, y }], halfWidthPx: 8 };
@@ -177,7 +180,7 @@ test('the two ends of a followed line stay connected', () => {
 test('the editor can show and edit any earlier map that undo restores', () => {
   fc.assert(
     fc.property(anySession, fc.nat(), point, (editors, index, { x, y }) => {
-      const { state } = editors[editors.length - 1];
+      const state = { ...editors[editors.length - 1].state, sheet: null };
       const undone = { caveMap: editors[index % editors.length].caveMap, state };
       expect(() => [
         buildEditorLayers(undone),
