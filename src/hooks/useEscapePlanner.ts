@@ -5,6 +5,7 @@ import { useSession } from '../context/SessionContext';
 import type { CaveMap, CaveNode } from '../lib/cave/types';
 import {
   createEscapeSession,
+  getCurrentWaypoint,
   listPositionChoices,
   planEscapeOptions,
   type EscapeOffer,
@@ -32,8 +33,13 @@ export function useEscapePlanner(caveMap: CaveMap, trip: Trip | null): EscapePla
   const { updateSession } = useSession();
   const graph = useCaveGraph(caveMap);
   const followedSession = trip?.isPositionCurrent ? trip.session : null;
-  const choices = followedSession ? listPositionChoices(followedSession) : [];
-  const [startNodeId, setStartNodeId] = useState<string | undefined>(choices[0]?.waypoint.nodeId);
+  // The map can be edited after a session ends.
+  const choices = (trip ? listPositionChoices(trip) : []).filter(({ waypoint }) =>
+    graph.nodeIndexById.has(waypoint.nodeId),
+  );
+  const [startNodeId, setStartNodeId] = useState(
+    followedSession && getCurrentWaypoint(followedSession).nodeId,
+  );
   const [avoidsBlockages, setAvoidsBlockages] = useState(true);
 
   const blockedPassageIds = useMemo(

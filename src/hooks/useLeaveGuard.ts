@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { isSessionOpen, type Session } from '../lib/session';
 import { useSessionDispatch } from './useSessionDispatch';
@@ -16,24 +16,25 @@ export interface LeaveRequest {
 export function useLeaveGuard(session: Session): LeaveRequest | null {
   const navigation = useNavigation();
   const dispatch = useSessionDispatch();
-  const [pending, setPending] = useState<{ action: NavigationAction; sessionId: string } | null>(
-    null,
-  );
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  const isOpen = isSessionOpen(session);
 
-  usePreventRemove(isSessionOpen(session) || session.isTouchLocked, ({ data }) => {
+  usePreventRemove(isOpen || session.isTouchLocked, ({ data }) => {
     if (!session.isTouchLocked) {
-      setPending({ action: data.action, sessionId: session.id });
+      setPendingAction(data.action);
     }
   });
+  // An arrival or an escape withdraws the question.
+  useEffect(() => setPendingAction(null), [isOpen, session.id]);
 
-  if (pending?.sessionId !== session.id || !isSessionOpen(session)) {
+  if (!pendingAction) {
     return null;
   }
   return {
     confirm: () => {
       dispatch({ type: 'exit' });
-      navigation.dispatch(pending.action);
+      navigation.dispatch(pendingAction);
     },
-    cancel: () => setPending(null),
+    cancel: () => setPendingAction(null),
   };
 }

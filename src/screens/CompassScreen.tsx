@@ -40,33 +40,30 @@ function CompassBody({ targetBearingDeg }: { targetBearingDeg: number | null }):
   return (
     <>
       <View onLayout={handleLayout} style={styles.dialArea}>
-        <View style={styles.dial}>
+        <View style={[styles.dial, !hasHeading && styles.inactive]}>
           <CompassDial
             sizeDp={sizeDp}
             headingDeg={hasHeading ? headingDeg : null}
             targetBearingDeg={hasHeading ? targetBearingDeg : null}
             face={status === 'ready' && <NorthNeedle sizeDp={getFaceSizeDp(sizeDp)} />}
           >
-            {hasHeading ? (
+            {hasHeading && (
               <HeadingReadout
                 headingDeg={headingDeg}
                 fontSize={sizeDp * READOUT_FONT_FRACTION}
                 isUnreliable={status === 'interference'}
               />
-            ) : (
-              <AppText variant="heading" color="textSecondary">
-                No reading yet
-              </AppText>
             )}
           </CompassDial>
         </View>
+        {!hasHeading && <AppText variant="heading">No compass reading</AppText>}
       </View>
       <ScreenFooter>
         {status === 'interference' && (
           <Banner
             tone="warning"
             message="Magnetic interference"
-            detail="Don’t rely on this heading until the warning clears."
+            detail="Don’t rely on this heading."
           />
         )}
         <CalibrationCard />
@@ -101,4 +98,5 @@ export function CompassScreen(): ReactElement {
 const styles = StyleSheet.create({
   dialArea: { flex: 1, alignItems: 'center', justifyContent: 'center', margin: SPACING.md },
   dial: { position: 'absolute' },
+  inactive: { opacity: 0.25 },
 });

@@ -32,6 +32,17 @@ export function getFaceSizeDp(sizeDp: number): number {
   return sizeDp - 2 * getRingWidthDp(sizeDp);
 }
 
+/** Turns content that is drawn north up, so that its top points to magnetic north. */
+function NorthUpLayer({
+  headingDeg,
+  ...viewProps
+}: Pick<CompassDialProps, 'headingDeg' | 'children'> & { testID?: string }): ReactElement {
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-(headingDeg?.get() ?? 0)}deg` }],
+  }));
+  return <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]} {...viewProps} />;
+}
+
 function CardinalLetter({
   letterIndex,
   sizeDp,
@@ -72,23 +83,20 @@ export function CompassDial({
   const { colors } = useTheme();
   const ringWidthDp = getRingWidthDp(sizeDp);
   const faceSizeDp = getFaceSizeDp(sizeDp);
-  const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-(headingDeg?.get() ?? 0)}deg` }],
-  }));
 
   return (
     <View style={[styles.dial, { width: sizeDp, height: sizeDp }]}>
       <View style={[styles.face, { width: faceSizeDp, height: faceSizeDp }]}>
-        <Animated.View testID="dial-face" style={[StyleSheet.absoluteFill, rotationStyle]}>
+        <NorthUpLayer testID="dial-face" headingDeg={headingDeg}>
           {face}
-        </Animated.View>
+        </NorthUpLayer>
         {headingDeg && targetBearingDeg !== null && (
           <TurnWedge headingDeg={headingDeg} targetBearingDeg={targetBearingDeg} />
         )}
       </View>
-      <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
+      <NorthUpLayer headingDeg={headingDeg}>
         <DialRing sizeDp={sizeDp} ringWidthDp={ringWidthDp} targetBearingDeg={targetBearingDeg} />
-      </Animated.View>
+      </NorthUpLayer>
       {CARDINAL_LETTERS.map((letter, letterIndex) => (
         <CardinalLetter
           key={letter}

@@ -53,6 +53,7 @@ export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps
         caveMap={caveMap}
         lines={lines}
         markers={markers}
+        fitPoints={lines.find(line => line.kind === 'escapeRoute')?.points}
         insets={{ bottom: PANEL_OVERLAP }}
         controlSize="large"
         onTap={handleMapTap}

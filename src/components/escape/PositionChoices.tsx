@@ -16,6 +16,7 @@ const ROLE_CAPTIONS: Record<PositionChoice['role'], string> = {
   estimated: 'Timer’s estimate',
   next: 'Next waypoint',
   confirmed: 'Last confirmed',
+  lastKnown: 'Last known',
 };
 
 interface ChoiceTextProps {

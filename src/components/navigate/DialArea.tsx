@@ -95,17 +95,8 @@ export function DialArea({
   const dialSizeDp = computeDialSizeDp(size);
   const hasDial = dialSizeDp >= MIN_DIAL_SIZE_DP;
   const { lengthM, cost } = sumSteps(getRemainingSteps(session));
-
-  const figures = (
-    <>
-      <Figure value={formatLength(lengthM, lengthUnit)} label="to go" />
-      <Figure
-        value={formatDuration(estimateMinutes(cost, paceMPerMin))}
-        label="left"
-        align="right"
-      />
-    </>
-  );
+  const distance = formatLength(lengthM, lengthUnit);
+  const duration = formatDuration(estimateMinutes(cost, paceMPerMin));
 
   return (
     <View onLayout={handleLayout} style={styles.area}>
@@ -114,7 +105,10 @@ export function DialArea({
           <View style={[StyleSheet.absoluteFill, styles.dial]}>
             <MapDial session={session} step={step} caveMap={caveMap} sizeDp={dialSizeDp} />
           </View>
-          <View style={styles.row}>{figures}</View>
+          <View style={styles.row}>
+            <Figure value={distance} label="to go" />
+            <Figure value={duration} label="left" align="right" />
+          </View>
         </>
       )}
       <View style={[styles.row, styles.bottomRow]}>
@@ -124,7 +118,12 @@ export function DialArea({
           isDisabled={session.isTouchLocked}
           onPress={onShowSteps}
         />
-        {!hasDial && figures}
+        {!hasDial && (
+          <AppText
+            variant="captionBold"
+            align="center"
+          >{`${distance} to go\n${duration} left`}</AppText>
+        )}
         <CornerButton
           label="Way blocked"
           icon={Ban}

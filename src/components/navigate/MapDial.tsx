@@ -22,6 +22,13 @@ const STATUS_CAPTIONS: Record<CompassStatus, string> = {
   unavailable: 'No compass: north up',
 };
 
+function getCaption(session: Session, status: CompassStatus): string {
+  if (session.state === 'paused') {
+    return 'Paused: north up';
+  }
+  return status === 'ready' && session.isTouchLocked ? '' : STATUS_CAPTIONS[status];
+}
+
 /** An arrow if the dial shows the direction faced, and otherwise a dot. */
 function PositionSymbol({ hasHeading }: { hasHeading: boolean }): ReactElement {
   const paint = { fill: MAP_COLORS.ink, stroke: MAP_COLORS.casing, strokeWidth: 2 };
@@ -89,7 +96,7 @@ export function MapDial({ session, step, caveMap, sizeDp }: MapDialProps): React
         maxFontSizeMultiplier={1}
         style={styles.caption}
       >
-        {STATUS_CAPTIONS[status]}
+        {getCaption(session, status)}
       </AppText>
     </View>
   );
@@ -97,5 +104,5 @@ export function MapDial({ session, step, caveMap, sizeDp }: MapDialProps): React
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
-  caption: { lineHeight: DIAL_CAPTION_HEIGHT_DP },
+  caption: { height: DIAL_CAPTION_HEIGHT_DP, lineHeight: DIAL_CAPTION_HEIGHT_DP },
 });

@@ -47,6 +47,7 @@ export function RouteBackButton({ session }: { session: Session }): ReactElement
         {describePathTotals(plan.path, settings)} ·{' '}
         {plan.isSameWay ? 'the way you came' : 'not the way you came'}
       </AppText>
+      {plan.newHazards !== null && <Banner tone="warning" message={plan.newHazards} />}
     </>
   );
 }

@@ -1,15 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { getStepHazards, type HazardType, type RouteStep } from '../../lib/routing';
+import { listStepHazardNames, type RouteStep } from '../../lib/routing';
 import type { Palette } from '../../styles/palettes';
 import { AppText } from '../common/AppText';
-
-/** The other hazards are passage types, which the step's own text names. */
-const HAZARD_LABELS: Partial<Record<HazardType, string>> = {
-  highFloodRisk: 'High flood risk',
-  oneWay: 'One-way',
-  lowFloodRisk: 'Low flood risk',
-};
 
 interface Detail {
   text: string;
@@ -32,8 +25,8 @@ export function StepDetails({
 }: StepDetailsProps): ReactElement | null {
   const allDetails: Detail[] = [
     { text: turnText, color: 'accentText', variant: 'bodyBold' },
-    ...getStepHazards(step).map((type): Detail => ({
-      text: HAZARD_LABELS[type] ?? '',
+    ...listStepHazardNames(step).map((text): Detail => ({
+      text,
       color: 'warningText',
       variant: 'bodyBold',
     })),

@@ -57,7 +57,9 @@ export function StepInstruction({ session, step }: StepInstructionProps): ReactE
         <AppText color="textSecondary" numberOfLines={1} style={styles.name}>
           {currentName}
         </AppText>
-        <Icon icon={ArrowRight} color="textSecondary" size={18} />
+        <View>
+          <Icon icon={ArrowRight} color="textSecondary" size={18} />
+        </View>
         <AppText variant="bodyBold" numberOfLines={1} style={styles.name}>
           {nextName}
         </AppText>

@@ -17,7 +17,7 @@ import type { Session } from './types';
 const TRIP_TIMEOUT_HOURS = 12;
 
 export interface PositionChoice {
-  role: 'current' | 'estimated' | 'next' | 'confirmed';
+  role: 'current' | 'estimated' | 'next' | 'confirmed' | 'lastKnown';
   waypoint: Waypoint;
 }
 
@@ -53,8 +53,11 @@ export function getTrip(
 }
 
 /** Lists the waypoints at which the caver most probably is, the current one first. */
-export function listPositionChoices(session: Session): PositionChoice[] {
+export function listPositionChoices({ session, isPositionCurrent }: Trip): PositionChoice[] {
   const { currentIndex, itinerary } = session;
+  if (!isPositionCurrent) {
+    return [{ role: 'lastKnown', waypoint: itinerary.waypoints[getConfirmedIndex(session)] }];
+  }
   const isEstimated = isPositionEstimated(session);
   const candidates: [PositionChoice['role'], number][] = [
     [isEstimated ? 'estimated' : 'current', currentIndex],

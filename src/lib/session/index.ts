@@ -10,4 +10,4 @@ export * from './snapshotMap';
 export * from './stateMachine';
 export * from './stepGuidance';
 export * from './timedAdvance';
-export type * from './types';
+export * from './types';

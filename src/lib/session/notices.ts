@@ -1,7 +1,8 @@
 import { hasSkippedViaNodes } from './blockages';
 import type { EscapeOptions } from './escape';
-import { hasBlockedStepAhead, hasHighFloodRiskAhead } from './progress';
-import type { Session } from './types';
+import { getRemainingSteps, hasBlockedStepAhead, hasHighFloodRiskAhead } from './progress';
+import { describeNewHazards } from './stepGuidance';
+import type { Detour, Session } from './types';
 
 export const NO_EXIT_MESSAGE = 'No exit marked on this map';
 
@@ -23,6 +24,17 @@ function getExitFloodWarning(isCaveUnreadable: boolean): string {
   return `${isCaveUnreadable ? 'This' : 'Every'} way out crosses high flood risk`;
 }
 
+function getDetourNotice(session: Session, detour: Detour): Notice {
+  const newHazards = describeNewHazards(getRemainingSteps(session), detour.previousItinerary.steps);
+  const skippedVia = hasSkippedViaNodes(session) ? 'It misses a via point.' : null;
+  return {
+    tone: newHazards ? 'warning' : 'info',
+    message: `Rerouted from waypoint ${detour.startIndex + 1}`,
+    detail: [skippedVia, newHazards].filter(Boolean).join(' ') || 'Go back there if you left it.',
+    action: 'undoBlockage',
+  };
+}
+
 function getStatusNotice(session: Session, conditions: NoticeConditions): Notice | null {
   if (conditions.wasSuspended) {
     return {
@@ -33,15 +45,7 @@ function getStatusNotice(session: Session, conditions: NoticeConditions): Notice
     };
   }
   if (session.detour?.startIndex === session.currentIndex) {
-    return {
-      tone: 'info',
-      message: hasSkippedViaNodes(session) ? 'Rerouted without a via point' : 'Rerouted',
-      detail: `From waypoint ${session.currentIndex + 1}: return there first.`,
-      action: 'undoBlockage',
-    };
-  }
-  if (session.state === 'paused') {
-    return { tone: 'info', message: 'Paused' };
+    return getDetourNotice(session, session.detour);
   }
   if (conditions.isShakeUnavailable) {
     return { tone: 'warning', message: 'This phone can’t detect a shake' };

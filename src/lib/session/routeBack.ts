@@ -1,6 +1,7 @@
 import type { CaveMap } from '../cave/types';
-import { buildCaveGraph, planRoute, type RoutePath } from '../routing';
+import { buildCaveGraph, buildItinerary, planRoute, type RoutePath } from '../routing';
 import { getCurrentWaypoint } from './progress';
+import { describeNewHazards } from './stepGuidance';
 import type { Session, SessionGoal } from './types';
 
 export interface ReturnPlan {
@@ -8,6 +9,7 @@ export interface ReturnPlan {
   path: RoutePath;
   /** True if `path` uses only passages that the caver came through. */
   isSameWay: boolean;
+  newHazards: string | null;
 }
 
 /**
@@ -27,7 +29,8 @@ export function planReturn(session: Session, caveMap: CaveMap): ReturnPlan | nul
     const path = planRoute(graph, { ...returnGoal, startNodeId }, blockedPassageIds);
     if (path) {
       const isSameWay = path.passageIds.every(passageId => travelledPassageIds.has(passageId));
-      return { goal: returnGoal, path, isSameWay };
+      const newHazards = describeNewHazards(buildItinerary(caveMap, path).steps, itinerary.steps);
+      return { goal: returnGoal, path, isSameWay, newHazards };
     }
   }
   return null;

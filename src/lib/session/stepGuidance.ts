@@ -1,4 +1,5 @@
 import { computeTurnDeg } from '../angles';
+import { HAZARD_NAMES, summarizeHazards, type RouteStep } from '../routing';
 import { getCurrentStep } from './progress';
 import type { Session } from './types';
 
@@ -36,4 +37,18 @@ export function getCurrentTurnDeg(session: Session): number | null {
     return null;
   }
   return computeTurnDeg(arrivalBearingDeg, step.bearingDeg);
+}
+
+/**
+ * Names the hazards of the `steps` that are not among `knownSteps`, as in
+ * "New hazards: pitch, one-way", or returns null if they have none.
+ */
+export function describeNewHazards(
+  steps: readonly RouteStep[],
+  knownSteps: readonly RouteStep[],
+): string | null {
+  const knownPassageIds = new Set(knownSteps.map(step => step.passageId));
+  const hazards = summarizeHazards(steps.filter(step => !knownPassageIds.has(step.passageId)));
+  const labels = hazards.map(({ type }) => HAZARD_NAMES[type].toLowerCase());
+  return labels.length === 0 ? null : `New hazards: ${labels.join(', ')}`;
 }
