@@ -1,4 +1,4 @@
-import { ServiceError } from '../../src/services/ServiceError';
+import { DiskFullError } from '../../src/services/DiskFullError';
 import type { Unsubscribe } from '../../src/services/subscription';
 import { Listeners } from './Listeners';
 
@@ -95,7 +95,7 @@ export class Simulator {
 
   assertDiskHasSpace(): void {
     if (this.state.isDiskFull) {
-      throw new ServiceError('diskFull', 'The simulated disk is full');
+      throw new DiskFullError('The simulated disk is full');
     }
   }
 

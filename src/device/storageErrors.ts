@@ -1,4 +1,4 @@
-import { ServiceError } from '../services/ServiceError';
+import { DiskFullError } from '../services/DiskFullError';
 
 /** Neither storage library has an error code of its own for a full disk. */
 const DISK_FULL_PATTERNS = [
@@ -10,14 +10,14 @@ const DISK_FULL_PATTERNS = [
   /SQLITE_FULL|database or disk is full/,
 ];
 
-/** Returns ServiceError `diskFull` if the native `error` reports a full disk, else `error`. */
+/** Returns DiskFullError if the native `error` reports a full disk, else `error`. */
 export function classifyStorageError(error: unknown): unknown {
   if (!(error instanceof Error)) {
     return error;
   }
   const description = 'code' in error ? `${error.code} ${error.message}` : error.message;
   const isDiskFull = DISK_FULL_PATTERNS.some(pattern => pattern.test(description));
-  return isDiskFull ? new ServiceError('diskFull', description) : error;
+  return isDiskFull ? new DiskFullError(description) : error;
 }
 
 export function rethrowStorageError(error: unknown): never {

@@ -5,7 +5,7 @@ export type RootStackParamList = {
   CaveList: undefined;
   ImportSurvey: undefined;
   Calibrate: { caveId: string };
-  MapEditor: { caveId: string; focusNodeIds?: string[] };
+  MapEditor: { caveId: string };
   SuggestPassages: { caveId: string };
   CaveOverview: { caveId: string };
   /** With `routeId`, replans that saved route. */

@@ -5,7 +5,7 @@ export const SURVEY_DIRECTORY = 'surveys';
 export interface FileStore {
   /** Returns a URI that an <Image> and the image service can read. Valid for this launch only. */
   resolveUri(relativePath: string): string;
-  /** Rejects with ServiceError `diskFull` when there is no space. */
+  /** Rejects with DiskFullError when there is no space. */
   moveToDocuments(temporaryUri: string, relativePath: string): Promise<void>;
   /** Resolves if the file does not exist. */
   deleteFile(relativePath: string): Promise<void>;

@@ -1,4 +1,4 @@
-/** Calls are not ordered. A write rejects with ServiceError `diskFull` when there is no space. */
+/** Calls are not ordered. A write rejects with DiskFullError when there is no space. */
 export interface KeyValueStore {
   /** Maps each of `keys` to its value, or to null if the key is absent. */
   getMany(keys: string[]): Promise<Record<string, string | null>>;

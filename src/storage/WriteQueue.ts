@@ -1,4 +1,4 @@
-import { hasErrorCode } from '../services/ServiceError';
+import { DiskFullError } from '../services/DiskFullError';
 import { Observable } from './Observable';
 import type { SaveStatus } from './types';
 
@@ -82,7 +82,7 @@ export class WriteQueue {
   private publishStatus(): void {
     const errors = [...this.errorsById.values()];
     if (errors.length > 0) {
-      const isDiskFull = errors.some(error => hasErrorCode(error, 'diskFull'));
+      const isDiskFull = errors.some(error => error instanceof DiskFullError);
       this.status.setValue(isDiskFull ? 'diskFull' : 'failed');
     } else {
       this.status.setValue(this.isWriting || this.waitingIds.size > 0 ? 'saving' : 'saved');

@@ -1,7 +1,7 @@
 import type { Cave } from '../lib/cave/types';
 import { SURVEY_DIRECTORY, type FileStore } from '../services/fileStore';
 import type { KeyValueStore } from '../services/keyValueStore';
-import { hasErrorCode } from '../services/ServiceError';
+import { DiskFullError } from '../services/DiskFullError';
 import { findCaveIds, findDeletionCaveIds, getCaveKeyPrefix, getDeletionKey } from './keys';
 import { readRecord, removeMatchingKeys, writeRecords } from './records';
 import { filePathsSchema } from './schemas';
@@ -50,7 +50,7 @@ export async function deleteStoredCave(
     await writeRecords(store, { [getDeletionKey(caveId)]: filePaths });
   } catch (error) {
     // Deleting a cave is how the user frees space, so a full disk must not prevent it.
-    if (!hasErrorCode(error, 'diskFull')) {
+    if (!(error instanceof DiskFullError)) {
       throw error;
     }
   }

@@ -1,5 +1,5 @@
 import { classifyStorageError } from '../../src/device/storageErrors';
-import { hasErrorCode } from '../../src/services/ServiceError';
+import { DiskFullError } from '../../src/services/DiskFullError';
 
 function createNativeError(code: string, message: string): Error {
   return Object.assign(new Error(message), { code });
@@ -18,7 +18,7 @@ test.each([
   ['an Android database write', new Error('database or disk is full (code 13 SQLITE_FULL)')],
   ['an iOS database write', new Error('Error code: 13, message: database or disk is full')],
 ])('a full disk during %s is classified as diskFull', (_operation, error) => {
-  expect(hasErrorCode(classifyStorageError(error), 'diskFull')).toBe(true);
+  expect(classifyStorageError(error)).toBeInstanceOf(DiskFullError);
 });
 
 test.each([

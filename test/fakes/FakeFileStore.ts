@@ -1,5 +1,5 @@
 import type { FileStore } from '../../src/services/fileStore';
-import { ServiceError } from '../../src/services/ServiceError';
+import { DiskFullError } from '../../src/services/DiskFullError';
 
 /** An in-memory file store. A file's content is any value, such as a fake image's description. */
 export class FakeFileStore implements FileStore {
@@ -18,7 +18,7 @@ export class FakeFileStore implements FileStore {
 
   async moveToDocuments(temporaryUri: string, relativePath: string) {
     if (this.isDiskFull) {
-      throw new ServiceError('diskFull', `No space left for ${relativePath}`);
+      throw new DiskFullError(`No space left for ${relativePath}`);
     }
     if (!this.temporaryFiles.has(temporaryUri)) {
       throw new Error(`${temporaryUri} does not exist`);

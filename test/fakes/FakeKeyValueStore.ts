@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../../src/services/keyValueStore';
-import { ServiceError } from '../../src/services/ServiceError';
+import { DiskFullError } from '../../src/services/DiskFullError';
 
 export class FakeKeyValueStore implements KeyValueStore {
   readonly values = new Map<string, string>();
@@ -14,7 +14,7 @@ export class FakeKeyValueStore implements KeyValueStore {
   failReads = false;
   /** Rejects setMany and removeMany. */
   failWrites = false;
-  /** Rejects setMany with ServiceError `diskFull`. */
+  /** Rejects setMany with DiskFullError. */
   isDiskFull = false;
   /** Rejects a setMany that has a larger value, in UTF-8 bytes. */
   maxValueBytes = 1024 * 1024;
@@ -36,7 +36,7 @@ export class FakeKeyValueStore implements KeyValueStore {
 
   async setMany(entries: Record<string, string>): Promise<void> {
     if (this.isDiskFull) {
-      throw new ServiceError('diskFull', 'Simulated full disk');
+      throw new DiskFullError('Simulated full disk');
     }
     this.assertWritable();
     // Encoding replaces lone surrogates, as a native store does.

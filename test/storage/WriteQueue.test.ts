@@ -1,4 +1,4 @@
-import { ServiceError } from '../../src/services/ServiceError';
+import { DiskFullError } from '../../src/services/DiskFullError';
 import { WriteQueue } from '../../src/storage/WriteQueue';
 
 let queue: WriteQueue;
@@ -60,7 +60,7 @@ test("one record's failure does not block another record", async () => {
 });
 
 test('a full disk has its own status', async () => {
-  queue.scheduleWrite('cave', createFailingWrite(new ServiceError('diskFull', 'No space')));
+  queue.scheduleWrite('cave', createFailingWrite(new DiskFullError('No space')));
   await queue.flushWrites();
   expect(queue.status.getValue()).toBe('diskFull');
 });

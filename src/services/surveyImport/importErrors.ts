@@ -1,6 +1,6 @@
 import { ImportError, type ImportProblem } from '../../lib/import/ImportError';
 import type { FileStore } from '../fileStore';
-import { hasErrorCode } from '../ServiceError';
+import { DiskFullError } from '../DiskFullError';
 
 /** Below this the disk counts as full: the system reserves some of the space that it reports. */
 export const MIN_FREE_SPACE_BYTES = 20e6;
@@ -29,7 +29,7 @@ export async function runImportStep<Result>(
       throw error;
     }
     const isDiskFull =
-      hasErrorCode(error, 'diskFull') ||
+      error instanceof DiskFullError ||
       (await fileStore.getFreeSpaceBytes()) < MIN_FREE_SPACE_BYTES;
     throw new ImportError(isDiskFull ? 'diskFull' : defaultProblem, String(error));
   }
