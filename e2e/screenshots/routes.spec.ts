@@ -40,6 +40,13 @@ registerScreenshot('overview-broken-route', ({ preview }) =>
   openOverview(preview, deleteNode(sample, 'pitch-foot')),
 );
 
+registerScreenshot('overview-no-exit', ({ preview }) =>
+  openOverview(preview, {
+    ...sample,
+    nodes: sample.nodes.map(node => ({ ...node, type: 'junction' })),
+  }),
+);
+
 registerScreenshot('overview-route-shown', async ({ preview }) => {
   await openOverview(preview);
   await preview.tapButton('Show To Crystal Pool on the map');

@@ -22,6 +22,7 @@ import { useMapHighlight } from '../components/routes/useMapHighlight';
 import { useSettings } from '../context/SettingsContext';
 import { useCaveGraph } from '../hooks/useCaveGraph';
 import type { ReadyCaveMap } from '../hooks/useCaveMap';
+import { useFocusedValue } from '../hooks/useFocusedValue';
 import { useStartRoute } from '../hooks/useStartRoute';
 import type { Route } from '../lib/cave/types';
 import { formatCount } from '../lib/units';
@@ -31,12 +32,14 @@ import { SPACING } from '../styles/theme';
 export function CaveOverviewScreen({ route }: ScreenProps<'CaveOverview'>): ReactElement {
   return (
     <CaveMapGate caveId={route.params.caveId} title="Cave">
-      {readyMap => <CaveOverview {...readyMap} />}
+      {readyMap => <CaveOverview readyMap={readyMap} />}
     </CaveMapGate>
   );
 }
 
-function CaveOverview({ caveMap, applyEdit }: ReadyCaveMap): ReactElement {
+function CaveOverview({ readyMap }: { readyMap: ReadyCaveMap }): ReactElement {
+  // This screen stays mounted beneath the editor, and must not redraw for each edit there.
+  const caveMap = useFocusedValue(readyMap.caveMap);
   const { cave, nodes, passages, routes } = caveMap;
   const caveId = cave.id;
   const navigation = useNavigation();
@@ -136,7 +139,7 @@ function CaveOverview({ caveMap, applyEdit }: ReadyCaveMap): ReactElement {
       {menuRoute && (
         <RouteActionSheet
           route={menuRoute}
-          onEdit={applyEdit}
+          onEdit={readyMap.applyEdit}
           onReplan={openPlanner}
           onClose={() => setMenuRoute(null)}
         />

@@ -69,6 +69,13 @@ describe('routes', () => {
     expect(await app.readSavedRoutes()).toEqual([]);
   });
 
+  test('a route that is still valid but no longer has a way out says so', async () => {
+    const passages = [buildPassage('Entrance', 'Hall', { oneWay: true })];
+    await openOverview(buildSquareCave(passages, [buildRoute(['Entrance', 'Hall'])]));
+
+    expect(screen.getByText('No way out')).toBeOnTheScreen();
+  });
+
   test('replanning a broken route says why it broke', async () => {
     const passages = [buildPassage('Entrance', 'Hall', { isImpassable: true })];
     await openOverview(buildSquareCave(passages, [buildRoute(['Entrance', 'Hall'])]));

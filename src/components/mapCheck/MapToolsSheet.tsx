@@ -34,7 +34,7 @@ export function MapToolsSheet({
   if (onOpenEscapeView) {
     items.unshift({
       label: 'Escape view',
-      description: 'Time to the nearest exit, and what a flood cuts off',
+      description: 'Time to an exit, and what a flood cuts off',
       icon: LifeBuoy,
       onPress: closeAfter(onOpenEscapeView),
     });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSettings } from '../../context/SettingsContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import type { Route } from '../../lib/cave/types';
-import type { RouteStatus } from '../../lib/routing';
+import type { CheckedRoute } from '../../lib/routing';
 import { formatLength } from '../../lib/units';
 import { SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -15,6 +15,8 @@ import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 import { BROKEN_REASON_TEXTS, formatCostDuration } from './routeTexts';
 
+const NO_WAY_OUT_TEXT = 'No way out';
+
 export interface RouteActions {
   onSelect: (route: Route) => void;
   onNavigate: (route: Route) => void;
@@ -22,15 +24,14 @@ export interface RouteActions {
   onOpenMenu: (route: Route) => void;
 }
 
-interface RouteListItemProps extends RouteActions {
-  route: Route;
-  routeStatus: RouteStatus;
+interface RouteListItemProps extends CheckedRoute, RouteActions {
   isSelected: boolean;
 }
 
 export function RouteListItem({
   route,
   routeStatus,
+  hasWayOut,
   isSelected,
   onSelect,
   onNavigate,
@@ -40,6 +41,7 @@ export function RouteListItem({
   const styles = useStyles();
   const { paceMPerMin, lengthUnit } = useSettings().settings;
   const isBroken = routeStatus.status === 'broken';
+  const showsNoWayOut = !isBroken && !hasWayOut;
   const description = isBroken
     ? `Broken. ${BROKEN_REASON_TEXTS[routeStatus.reason]}`
     : [
@@ -52,7 +54,7 @@ export function RouteListItem({
       <Touchable
         aria-label={isBroken ? `Replan ${route.name}` : `Show ${route.name} on the map`}
         aria-selected={isSelected}
-        accessibilityHint={description}
+        accessibilityHint={showsNoWayOut ? `${description}. ${NO_WAY_OUT_TEXT}` : description}
         onPress={() => (isBroken ? onReplan(route) : onSelect(route))}
         onLongPress={() => onOpenMenu(route)}
         style={styles.summary}
@@ -75,6 +77,11 @@ export function RouteListItem({
         ) : (
           <AppText variant="caption" color="textSecondary">
             {description}
+          </AppText>
+        )}
+        {showsNoWayOut && (
+          <AppText variant="captionBold" color="dangerText">
+            {NO_WAY_OUT_TEXT}
           </AppText>
         )}
       </Touchable>

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Route } from '../../lib/cave/types';
-import { checkRoute, type CaveGraph } from '../../lib/routing';
+import { checkRoutes, type CaveGraph } from '../../lib/routing';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -29,10 +29,7 @@ export function RoutesPanel({
 }: RoutesPanelProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   const [isExpanded, setIsExpanded] = useState(false);
-  const checkedRoutes = useMemo(
-    () => routes.map(route => ({ route, routeStatus: checkRoute(graph, route) })),
-    [routes, graph],
-  );
+  const checkedRoutes = useMemo(() => checkRoutes(graph, routes), [routes, graph]);
   const brokenCount = checkedRoutes.filter(item => item.routeStatus.status === 'broken').length;
   const planButton = (
     <Button

@@ -17,9 +17,11 @@ export { planRoute } from './planRoute';
 export { reviewRoute, type ReturnTrip, type RouteReview } from './reviewRoute';
 export {
   checkRoute,
+  checkRoutes,
   findBrokenRoutes,
   isRouteBroken,
   type BrokenReason,
+  type CheckedRoute,
   type RouteStatus,
 } from './savedRoutes';
 export type * from './types';

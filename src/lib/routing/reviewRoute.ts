@@ -11,7 +11,7 @@ const NO_OPTIONS: RouteOptions = { avoidHighFlood: false, avoidSqueeze: false };
 export type ReturnTrip =
   | { status: 'found'; cost: number }
   /** Every way back crosses passages that the route's options avoid. */
-  | { status: 'avoided'; cost: number }
+  | { status: 'avoided' }
   /** `noReturnIndex` is the first waypoint from which the start cannot be reached. */
   | { status: 'none'; noReturnIndex: number };
 
@@ -45,9 +45,7 @@ export function reviewRoute(graph: CaveGraph, path: RoutePath, options: RouteOpt
     const excludedFlags = reverseExcludedFlags(getExcludedFlags(NO_OPTIONS));
     const returnCosts = computeCostsFromSources(graph, [nodeIndices[0]], excludedFlags);
     const noReturnIndex = findWaypoint(nodeIndex => returnCosts[nodeIndex] === Infinity);
-    return noReturnIndex === null
-      ? { status: 'avoided', cost: returnCosts[nodeIndices[nodeIndices.length - 1]] }
-      : { status: 'none', noReturnIndex };
+    return noReturnIndex === null ? { status: 'avoided' } : { status: 'none', noReturnIndex };
   }
 
   const exitCosts = computeExitCosts(graph, false);

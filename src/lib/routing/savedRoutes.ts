@@ -2,6 +2,7 @@ import type { CaveMap, Route } from '../cave/types';
 import { ArcFlag, getExcludedFlags } from './arcs';
 import { buildPath } from './buildPath';
 import { buildCaveGraph, type CaveGraph } from './graph';
+import { computeExitCosts } from './planEscape';
 import type { RoutePath } from './types';
 
 export type BrokenReason =
@@ -55,6 +56,22 @@ export function checkRoute(graph: CaveGraph, route: Route): RouteStatus {
     arcs.push(arc);
   }
   return { status: 'valid', path: buildPath(graph, startIndex, arcs) };
+}
+
+export interface CheckedRoute {
+  route: Route;
+  routeStatus: RouteStatus;
+  /** Whether an exit can be reached from the route's end, and so from each of its waypoints. */
+  hasWayOut: boolean;
+}
+
+export function checkRoutes(graph: CaveGraph, routes: readonly Route[]): CheckedRoute[] {
+  const exitCosts = computeExitCosts(graph, false);
+  return routes.map(route => {
+    const endIndex = graph.nodeIndexById.get(route.endNodeId);
+    const hasWayOut = endIndex !== undefined && exitCosts[endIndex] < Infinity;
+    return { route, routeStatus: checkRoute(graph, route), hasWayOut };
+  });
 }
 
 export function isRouteBroken(graph: CaveGraph, route: Route): boolean {
