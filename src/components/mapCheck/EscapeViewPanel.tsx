@@ -39,7 +39,7 @@ export function EscapeViewPanel({ escapeView, onClose }: EscapeViewPanelProps): 
         </View>
         <Button label="Done" variant="soft" size="regular" onPress={onClose} />
       </View>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
         <View style={styles.legend}>
           {legendEntries.map(entry => (
             <View key={entry.label} style={styles.entry}>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   panel: { maxHeight: '55%' },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   titles: { flex: 1 },
+  scroller: { flexGrow: 0 },
   content: { gap: SPACING.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, width: '50%' },

@@ -90,7 +90,7 @@ export function ExpandablePanel({
 
 const useStyles = createStyleHook(({ colors }) => ({
   panel: { maxHeight: '62%', paddingTop: 0 },
-  expanded: { maxHeight: '68%' },
+  expanded: { height: '68%', maxHeight: '68%' },
   // A short screen has no room for both a usable map and a list.
   coveringMap: { ...StyleSheet.absoluteFill, maxHeight: '100%', marginTop: SPACING.sm },
   grabber: {

@@ -117,7 +117,7 @@ export function PlanPanel({
         )}
         ListHeaderComponent={listHeader}
         ItemSeparatorComponent={Divider}
-        style={styles.list}
+        style={[styles.list, isExpanded && styles.expandedList]}
         contentContainerStyle={styles.listContent}
       />
       {!isCompact && <Button label="Save route" isDisabled={!foundPlan} onPress={onSave} />}
@@ -126,7 +126,9 @@ export function PlanPanel({
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -SPACING.md },
+  // With its default flexGrow, a list stretches the panel to its maximum height on a phone.
+  list: { flexGrow: 0, marginHorizontal: -SPACING.md },
+  expandedList: { flexGrow: 1 },
   listContent: { paddingHorizontal: SPACING.md },
   sections: { gap: SPACING.sm },
   heading: { marginTop: SPACING.sm },

@@ -29,6 +29,6 @@ export function RouteOptionChips({ planner }: { planner: RoutePlanner }): ReactE
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SPACING.md },
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.md },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

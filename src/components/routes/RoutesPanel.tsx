@@ -78,7 +78,7 @@ export function RoutesPanel({
 }
 
 const styles = StyleSheet.create({
-  shortList: { maxHeight: 146 },
-  collapsedList: { maxHeight: 176 },
+  shortList: { flexGrow: 0, maxHeight: 146 },
+  collapsedList: { flexGrow: 0, maxHeight: 176 },
   listContent: { gap: SPACING.sm },
 });
