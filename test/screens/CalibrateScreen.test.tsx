@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { CaveMap } from '../../src/lib/cave/types';
 import type { Settings } from '../../src/lib/settings';
 import { buildCave, buildCaveMap, buildNode, buildPassage, CAVE_ID } from '../support/caveBuilders';
-import { dragOnMap, tapMap } from '../support/mapGestures';
+import { dragOnMap, layOutMap, tapMap } from '../support/mapGestures';
 import { enterText, flushPromises, pressControl, renderApp } from '../support/renderApp';
 import { reloadCaveMap } from '../support/storage';
 
@@ -233,6 +233,17 @@ describe('recalibration', () => {
     await openCalibrate(tracedCaveMap);
     await submitDistance('20');
     expect(screen.getByText('Tap two points on the survey first.')).toBeTruthy();
+  });
+
+  test('the overview beneath shows the new north once it is uncovered', async () => {
+    const app = await renderApp({ caveMaps: [tracedCaveMap] });
+    await pressControl(tracedCaveMap.cave.name);
+    await layOutMap();
+    await act(async () => app.navigationRef.navigate('Calibrate', { caveId: CAVE_ID }));
+    await pressControl('Keep scale');
+    enterText('North', '45');
+    await pressControl('Save');
+    expect(screen.getByLabelText(/^North is 45 degrees/)).toBeTruthy();
   });
 
   test('saving goes back', async () => {

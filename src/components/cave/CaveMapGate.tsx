@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { CaveMapErrorReason } from '../../context/CavesContext';
 import { useCaveMap, type ReadyCaveMap } from '../../hooks/useCaveMap';
@@ -37,13 +37,28 @@ interface CaveMapGateProps {
   children: (readyMap: ReadyCaveMap) => ReactNode;
 }
 
+interface ReadyScreenProps {
+  readyMap: ReadyCaveMap;
+  isFocused: boolean;
+  renderScreen: CaveMapGateProps['children'];
+}
+
+/** A covered screen skips the edits made above it, and catches up when it regains focus. */
+const ReadyScreen = memo(
+  function RenderedScreen({ readyMap, renderScreen }: ReadyScreenProps): ReactElement {
+    return <>{renderScreen(readyMap)}</>;
+  },
+  (_previous, next) => !next.isFocused,
+);
+
 /** Shows the loading and error states of a screen that needs a cave's map. */
 export function CaveMapGate({ caveId, title, children }: CaveMapGateProps): ReactElement {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const result = useCaveMap(caveId);
 
   if (result.status === 'ready') {
-    return <>{children(result)}</>;
+    return <ReadyScreen readyMap={result} isFocused={isFocused} renderScreen={children} />;
   }
   if (result.status === 'loading') {
     return (
