@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -26,7 +26,7 @@ interface MapScaleProps {
 }
 
 /** The north arrow and the scale bar. */
-export function MapScale({
+export const MapScale = memo(function NorthAndScale({
   metresPerPixel,
   northOffsetDeg,
   drawnScale,
@@ -74,7 +74,7 @@ export function MapScale({
       </Animated.View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs, pointerEvents: 'none' },

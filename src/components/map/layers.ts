@@ -73,6 +73,16 @@ export function paintArrows(arrows: readonly Arrow[], { colors }: MapStyle): Pai
   return data ? [{ key: 'arrows', data, paint }] : [];
 }
 
+function mergeEqualPaints(paths: readonly PaintedPath[]): PaintedPath[] {
+  const pathsByPaint = new Map<string, PaintedPath>();
+  for (const path of paths) {
+    const paintKey = JSON.stringify(path.paint);
+    const merged = pathsByPaint.get(paintKey);
+    pathsByPaint.set(paintKey, merged ? { ...merged, data: merged.data + path.data } : path);
+  }
+  return Array.from(pathsByPaint.values());
+}
+
 export function buildPassageLayer(
   shapes: readonly PassageShape[],
   viewport: MapViewport,
@@ -98,9 +108,16 @@ export function buildPassageLayer(
   }
 
   const groups = groupPassages(shapes, viewport, getStyleKey);
+  const styledGroups = groups.map(({ passage, data }) => ({
+    key: getStyleKey(passage),
+    data,
+    paints: getPaints(passage),
+  }));
   return LINE_PAINT_ORDER.flatMap(role =>
-    groups.flatMap(({ passage, data }) =>
-      paintLine(getStyleKey(passage), data, { [role]: getPaints(passage)[role] }),
+    mergeEqualPaints(
+      styledGroups.flatMap(({ key, data, paints }) =>
+        paintLine(key, data, { [role]: paints[role] }),
+      ),
     ),
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { isDoubleTap, type TimedTap } from '../../lib/map/doubleTap';
@@ -24,7 +24,7 @@ export function useMapInput(
   const dragState = useSharedValue<DragState | null>(null);
   const previousTap = useRef<TimedTap | null>(null);
 
-  const { enqueueEvent, isEmpty } = useEventQueue<MapInputEvent>(event => {
+  function handleEvent(event: MapInputEvent): void {
     // The map must not move under a finger that is working on it, even if a panel resizes.
     stopFitting();
     if (event.kind === 'dragEnd') {
@@ -37,14 +37,9 @@ export function useMapInput(
       previousTap.current = event.tap;
       onTap?.(resolveTap(event.tap, event.transform, content));
     }
-  });
+  }
 
   // The preview of a drag stays until the commit that draws its result.
-  useEffect(() => {
-    if (isEmpty) {
-      dragState.set(null);
-    }
-  }, [isEmpty, dragState]);
-
-  return { onInput: enqueueEvent, dragState };
+  const onInput = useEventQueue(handleEvent, () => dragState.set(null));
+  return { onInput, dragState };
 }
