@@ -47,7 +47,6 @@ export function StepInstruction({ session, step }: StepInstructionProps): ReactE
         variant="figure"
         role="heading"
         numberOfLines={1}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={1}
         style={[styles.headline, { fontSize }]}
       >
