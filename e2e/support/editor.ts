@@ -31,6 +31,7 @@ export async function openUntracedEditor(page: Page, preview: Preview): Promise<
     imageUris: { [sample.cave.id]: imageUri },
   });
   await preview.tapButton(sample.cave.name);
+  await expect(page.getByTestId('map')).toBeVisible();
 }
 
 /** Taps a tool or a chip. */

@@ -40,7 +40,7 @@ export function ToolBar({ selectedTool, onSelect }: ToolBarProps): ReactElement 
             style={[styles.tool, isSelected && styles.selected]}
           >
             <Icon icon={icon} color={color} size={20} />
-            <AppText variant="captionBold" color={color} numberOfLines={1}>
+            <AppText variant="captionBold" color={color} align="center" numberOfLines={2}>
               {label}
             </AppText>
           </Touchable>
@@ -60,7 +60,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexShrink: 1,
     minWidth: 64,
     minHeight: TOUCH_TARGET.large,
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADII.card,
   },
   selected: { backgroundColor: colors.accent },

@@ -112,7 +112,7 @@ export function PassageSheet({
         value={form.floodRisk}
         onChange={floodRisk => updateForm({ floodRisk })}
       />
-      <View style={styles.lengthRow}>
+      <View style={styles.lengthField}>
         <TextField
           label="Length"
           value={form.lengthText ?? formatLengthInput(planLengthM, unit)}
@@ -122,12 +122,10 @@ export function PassageSheet({
           hint={getLengthHint(form, formatLength(planLengthM, unit))}
           error={errors.length}
           onChangeText={lengthText => updateForm({ lengthText })}
-          style={styles.fill}
         />
         {form.lengthText !== null && form.type !== 'pitch' && (
           <Button
-            label="Reset"
-            accessibilityLabel="Reset length"
+            label="Reset length"
             variant="secondary"
             size="regular"
             onPress={() => updateForm({ lengthText: null })}
@@ -144,7 +142,7 @@ export function PassageSheet({
         />
         {form.oneWay && (
           <View style={styles.directionRow}>
-            <AppText variant="captionBold" aria-live="polite" style={styles.fill}>
+            <AppText variant="captionBold" aria-live="polite" style={styles.direction}>
               Only from {fromName} to {toName}
             </AppText>
             <Button
@@ -176,10 +174,9 @@ export function PassageSheet({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  lengthRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  // Aligns the button with the input, below the field's label.
-  reset: { marginTop: 29 },
+  direction: { flex: 1 },
+  lengthField: { gap: SPACING.sm },
+  reset: { alignSelf: 'flex-start' },
   directionRow: {
     flexDirection: 'row',
     alignItems: 'center',
