@@ -69,7 +69,11 @@ export function Sheet({
         {hasOwnList ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}
@@ -106,5 +110,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   fullHeight: { flexGrow: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
   title: { flex: 1, paddingVertical: SPACING.xs },
+  // On a phone, the default flexGrow would stretch the sheet to all the available height.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingBottom: SPACING.sm },
 }));

@@ -1,4 +1,4 @@
-import type { CaveNode, Passage, Point } from './types';
+import type { Passage, Point } from './types';
 
 export function measureDistancePx(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
@@ -58,8 +58,8 @@ export function projectOntoPolyline(points: readonly Point[], target: Point): Po
 
 /** Returns the passage's polyline from `fromNodeId` to `toNodeId`, end nodes included. */
 export function getPassagePoints(
-  passage: Passage,
-  nodesById: ReadonlyMap<string, CaveNode>,
+  passage: Pick<Passage, 'id' | 'fromNodeId' | 'toNodeId' | 'bendPoints'>,
+  nodesById: ReadonlyMap<string, Point>,
 ): Point[] {
   const from = nodesById.get(passage.fromNodeId);
   const to = nodesById.get(passage.toNodeId);
