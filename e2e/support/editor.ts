@@ -15,9 +15,12 @@ export async function openEditor(
   await preview.tapButton('Edit map');
 }
 
-/** Opens the editor on the sample's survey drawing, with nothing traced. */
-export async function openUntracedEditor(page: Page, preview: Preview): Promise<void> {
-  const sample = createSampleCaveMap();
+/** Opens the editor on a survey drawing of `sample`, with nothing traced. */
+export async function openUntracedEditor(
+  page: Page,
+  preview: Preview,
+  sample: CaveMap = createSampleCaveMap(),
+): Promise<void> {
   await openEditor(preview, sample);
   const image = page.getByTestId('map-survey').locator('img').last();
   const imageUri = await image.evaluate(async ({ src }: HTMLImageElement) => {

@@ -58,10 +58,7 @@ export function EditorPanel({ editor, dispatch }: EditorProps): ReactElement {
         />
       </View>
       <ToolOptions editor={editor} dispatch={dispatch} />
-      <ToolBar
-        selectedTool={tool}
-        onSelect={selected => dispatch({ type: 'selectTool', tool: selected })}
-      />
+      <ToolBar selectedTool={tool} dispatch={dispatch} />
     </Panel>
   );
 }

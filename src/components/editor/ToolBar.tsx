@@ -2,9 +2,10 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Spline from 'lucide-react-native/icons/spline';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyleHook } from '../../hooks/createStyleHook';
+import type { DispatchEditorAction } from '../../hooks/useMapEditor';
 import type { Tool } from '../../lib/editing/editor';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -20,10 +21,13 @@ const TOOLS: { tool: Tool; label: string; icon: IconComponent }[] = [
 
 interface ToolBarProps {
   selectedTool: Tool;
-  onSelect: (tool: Tool) => void;
+  dispatch: DispatchEditorAction;
 }
 
-export function ToolBar({ selectedTool, onSelect }: ToolBarProps): ReactElement {
+export const ToolBar = memo(function ToolButtons({
+  selectedTool,
+  dispatch,
+}: ToolBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Tools" style={styles.bar}>
@@ -36,7 +40,7 @@ export function ToolBar({ selectedTool, onSelect }: ToolBarProps): ReactElement 
             role="radio"
             aria-label={label}
             aria-checked={isSelected}
-            onPress={() => onSelect(tool)}
+            onPress={() => dispatch({ type: 'selectTool', tool })}
             style={[styles.tool, isSelected && styles.selected]}
           >
             <Icon icon={icon} color={color} size={20} />
@@ -48,7 +52,7 @@ export function ToolBar({ selectedTool, onSelect }: ToolBarProps): ReactElement 
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   bar: { flexDirection: 'row', marginHorizontal: -SPACING.xs },

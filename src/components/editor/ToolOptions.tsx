@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { PassageType } from '../../lib/cave/types';
-import { getSelectedNode, type EditMode } from '../../lib/editing/editor';
+import { getSelectedNode, type DrawingStyle, type EditMode } from '../../lib/editing/editor';
 import { SPACING } from '../../styles/theme';
 import { Chip } from '../common/Chip';
 import { FloodRiskButton } from './FloodRiskButton';
@@ -47,9 +47,14 @@ function StationOptions({ editor, dispatch }: EditorProps): ReactElement {
   );
 }
 
-function PassageOptions({ editor, dispatch }: EditorProps): ReactElement {
-  const { style } = editor.state;
+interface PassageOptionsProps extends Pick<EditorProps, 'dispatch'> {
+  style: DrawingStyle;
+}
 
+const PassageOptions = memo(function DrawingStyleChips({
+  style,
+  dispatch,
+}: PassageOptionsProps): ReactElement {
   function selectType(type: PassageType): void {
     dispatch(
       type === 'water'
@@ -69,7 +74,7 @@ function PassageOptions({ editor, dispatch }: EditorProps): ReactElement {
       </ChipScroller>
     </View>
   );
-}
+});
 
 function EditOptions({ editor, dispatch }: EditorProps): ReactElement {
   return (
@@ -95,7 +100,7 @@ export function ToolOptions(props: EditorProps): ReactElement | null {
     case 'addStation':
       return <StationOptions {...props} />;
     case 'addPassage':
-      return <PassageOptions {...props} />;
+      return <PassageOptions style={props.editor.state.style} dispatch={props.dispatch} />;
     case 'edit':
       return <EditOptions {...props} />;
     case 'delete':

@@ -7,7 +7,7 @@ export {
   type FollowRequest,
 } from './followLine';
 export { calibrateCave, computeLengthM, type Calibration } from './lengths';
-export { getNearestPassageId, mergeOverlaps } from './mergeOverlaps';
+export { mergeOverlaps } from './mergeOverlaps';
 export {
   addNode,
   addNodes,

@@ -14,7 +14,7 @@ function getVerticesBetween(points: Point[], startPx: number, endPx: number): Po
   });
 }
 
-export function getNearestPassageId(caveMap: CaveMap, passageIds: string[], point: Point): string {
+function getNearestPassageId(caveMap: CaveMap, passageIds: string[], point: Point): string {
   const distancesPx = passageIds.map(id => {
     const points = getPolyline(caveMap, getRecord(caveMap.passages, id));
     return projectOntoPolyline(points, point).distancePx;
