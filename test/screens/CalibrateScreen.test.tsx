@@ -137,7 +137,8 @@ describe('north', () => {
       fireGestureHandler(getByGestureTestId('north-knob'), [
         { state: State.BEGAN, absoluteX: 200, absoluteY: 80 },
         { state: State.ACTIVE, absoluteX: 200, absoluteY: 80 },
-        { state: State.ACTIVE, absoluteX: 320, absoluteY: 200 },
+        { state: State.ACTIVE, absoluteX: 300, absoluteY: 150 },
+        { state: State.END, absoluteX: 320, absoluteY: 200 },
       ]),
     );
     expect((await app.saveCaveMap()).cave.northOffsetDeg).toBe(90);

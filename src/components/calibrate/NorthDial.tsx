@@ -48,7 +48,13 @@ export function NorthDial({ northOffsetDeg, onChange }: NorthDialProps): ReactEl
         .minDistance(2)
         .hitSlop(KNOB_HIT_SLOP_DP)
         .onBegin(event => startDrag({ x: event.absoluteX, y: event.absoluteY }))
-        .onUpdate(event => continueDrag({ x: event.absoluteX, y: event.absoluteY })),
+        .onUpdate(event => continueDrag({ x: event.absoluteX, y: event.absoluteY }))
+        // The last movement can arrive only with the release.
+        .onEnd((event, isSuccessful) => {
+          if (isSuccessful) {
+            continueDrag({ x: event.absoluteX, y: event.absoluteY });
+          }
+        }),
     [startDrag, continueDrag],
   );
 
