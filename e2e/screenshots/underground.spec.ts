@@ -25,15 +25,17 @@ registerScreenshot('navigate-no-compass', async ({ preview }) => {
   await preview.tapButton('Resume');
 });
 
-registerScreenshot('navigate-timed-after-background', async ({ preview }) => {
+registerScreenshot('navigate-timed-after-background', async ({ page, preview }) => {
   await preview.open(
     buildRouteSeed({ sources: ['tap', 'timed'], changes: { handsFreeMode: 'timed' } }),
   );
   await preview.setConditions({ hasInterference: true });
+  await page.getByText('Interference: north up').waitFor();
 });
 
-registerScreenshot('navigate-paused', async ({ preview }) => {
+registerScreenshot('navigate-paused', async ({ page, preview }) => {
   await preview.open(buildRouteSeed({ changes: { state: 'paused' } }));
+  await page.getByText('Paused: north up').waitFor();
 });
 
 registerScreenshot('navigate-locked', async ({ page, preview }) => {
@@ -62,9 +64,10 @@ registerScreenshot('navigate-leave', async ({ preview }) => {
   await preview.tapButton('End navigation');
 });
 
-registerScreenshot('navigate-escape', async ({ preview }) => {
+registerScreenshot('navigate-escape', async ({ page, preview }) => {
   await preview.open(buildEscapeSeed('confluence', buildFloodedCaveMap()));
   await preview.setConditions({ headingDeg: 50 });
+  await page.getByText('Tap for the full map').waitFor();
 });
 
 registerScreenshot('navigate-long-names-disk-full', async ({ preview }) => {
@@ -76,6 +79,20 @@ registerScreenshot('navigate-long-names-disk-full', async ({ preview }) => {
 registerScreenshot('navigate-arrival', async ({ preview }) => {
   await preview.open(buildRouteSeed({ sources: ['tap', 'shake', 'timed', 'shake'] }));
   await preview.tapButton('Next');
+});
+
+registerScreenshot('navigate-arrival-estimated-locked', async ({ page, preview }) => {
+  await page.clock.install();
+  await preview.open(
+    buildRouteSeed({
+      sources: ['tap', 'tap', 'tap', 'tap'],
+      changes: { handsFreeMode: 'timed', isTouchLocked: true },
+    }),
+  );
+  await page.getByRole('timer').waitFor();
+  await page.clock.fastForward('10:00');
+  await page.clock.fastForward('00:10');
+  await page.getByText('This is an estimate').waitFor();
 });
 
 registerScreenshot('navigate-full-map', async ({ preview }) => {
@@ -123,16 +140,18 @@ registerScreenshot('escape-no-exit', async ({ preview }) => {
   await preview.tapButton('Escape');
 });
 
-registerScreenshot('compass', async ({ preview }) => {
+registerScreenshot('compass', async ({ page, preview }) => {
   await preview.openSample();
   await preview.setConditions({ headingDeg: 212 });
   await preview.tapButton('Compass');
+  await page.getByText('212°').waitFor();
 });
 
-registerScreenshot('compass-interference', async ({ preview }) => {
+registerScreenshot('compass-interference', async ({ page, preview }) => {
   await preview.openSample();
-  await preview.setConditions({ hasInterference: true });
+  await preview.setConditions({ hasInterference: true, headingDeg: 68 });
   await preview.tapButton('Compass');
+  await page.getByText('Unreliable').waitFor();
 });
 
 registerScreenshot('compass-unavailable', async ({ preview }) => {

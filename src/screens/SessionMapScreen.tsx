@@ -45,6 +45,7 @@ function SessionMapContent({ session }: { session: Session }): ReactElement {
         caveMap={caveMap}
         lines={lines}
         markers={markers}
+        isMuted={session.mode === 'escape'}
         fitPoints={routePoints}
         insets={{ bottom: PANEL_OVERLAP }}
         controlSize="large"

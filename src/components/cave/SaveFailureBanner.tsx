@@ -15,7 +15,7 @@ export function SaveFailureBanner(): ReactElement | null {
     <Banner
       tone="warning"
       message={failure.isDiskFull ? 'Not saved: the phone is full' : 'Not saved: storage error'}
-      detail={failure.isDiskFull ? 'Free some space, then retry.' : 'Keep the app open to retry.'}
+      detail={failure.isDiskFull ? 'Free some space.' : 'Keep the app open.'}
       action={{ label: 'Retry', size: 'large', onPress: failure.retry }}
       style={styles.banner}
     />

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useEscapePlanner } from '../../hooks/useEscapePlanner';
@@ -13,6 +13,7 @@ import { Panel, PANEL_OVERLAP } from '../common/Panel';
 import { SwitchRow } from '../common/SwitchRow';
 import { CaveMapView } from '../map/CaveMapView';
 import { StationPickerSheet } from '../map/StationPickerSheet';
+import type { CaveMapViewHandle } from '../map/types';
 import { EscapeOfferButton } from './EscapeOfferButton';
 import { PositionChoices } from './PositionChoices';
 
@@ -32,7 +33,15 @@ export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps
     () => buildEscapeLayers(caveMap, startNode, options.offers[0], blockedPassageIds),
     [caveMap, startNode, options, blockedPassageIds],
   );
+  const routePoints = lines.find(line => line.kind === 'escapeRoute')?.points;
   const notice = getEscapeNotice(options, onRetryLoad !== undefined);
+
+  const mapRef = useRef<CaveMapViewHandle>(null);
+  useEffect(() => {
+    if (startNode) {
+      mapRef.current?.revealPoint(startNode);
+    }
+  }, [startNode]);
 
   function selectNode(nodeId: string): void {
     planner.selectNode(nodeId);
@@ -50,10 +59,13 @@ export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps
   return (
     <>
       <CaveMapView
+        ref={mapRef}
         caveMap={caveMap}
         lines={lines}
         markers={markers}
-        fitPoints={lines.find(line => line.kind === 'escapeRoute')?.points}
+        fitPoints={routePoints}
+        // High flood risk is drawn in red too, and must not be mistaken for the way out.
+        isMuted={routePoints !== undefined}
         insets={{ bottom: PANEL_OVERLAP }}
         controlSize="large"
         onTap={handleMapTap}

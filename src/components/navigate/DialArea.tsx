@@ -21,7 +21,7 @@ const CORNER_SIZE = { width: 84, height: TOUCH_TARGET.large };
 const HEADING_MARK_HEIGHT_DP = 6;
 
 /** Below this size the dial is left out, and the figures move between the buttons. */
-const MIN_DIAL_SIZE_DP = 80;
+const MIN_DIAL_SIZE_DP = 88;
 
 /** Returns the diameter of the largest centred circle that clears the contents of the corners. */
 function computeDialSizeDp({ width, height }: Size): number {
@@ -136,7 +136,7 @@ export function DialArea({
 }
 
 const useStyles = createStyleHook(({ colors, borderWidth }) => ({
-  area: { flex: 1, minHeight: CORNER_SIZE.height },
+  area: { flexGrow: 1, flexBasis: CORNER_SIZE.height },
   dial: { justifyContent: 'center', paddingTop: HEADING_MARK_HEIGHT_DP },
   row: {
     flexDirection: 'row',
@@ -156,5 +156,5 @@ const useStyles = createStyleHook(({ colors, borderWidth }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  label: { fontSize: 12, lineHeight: 15 },
+  label: { fontSize: 12, lineHeight: 15, textAlign: 'center' },
 }));

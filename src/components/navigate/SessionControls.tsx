@@ -67,7 +67,9 @@ export function SessionControls({ session, deadlineMs }: SessionControlsProps): 
         }
         style={[styles.toggle, isOn && styles.toggleOn]}
       >
-        <Icon icon={HANDS_FREE_ICONS[handsFreeMode]} color={color} size={20} />
+        <View>
+          <Icon icon={HANDS_FREE_ICONS[handsFreeMode]} color={color} size={20} />
+        </View>
         {deadlineMs === null ? (
           <AppText variant="bodyBold" color={color} align="center" style={styles.toggleLabel}>
             Hands-free: {handsFreeMode}

@@ -16,6 +16,7 @@ import { Icon } from '../common/Icon';
 import { StepDetails } from './StepDetails';
 
 const MAX_HEADLINE_FONT_SIZE = 30;
+const HEADLINE_HEIGHT_DP = 36;
 
 /** An upper estimate of the mean character width of the step text, in ems. */
 const CHARACTER_WIDTH_EM = 0.54;
@@ -46,7 +47,6 @@ export function StepInstruction({ session, step }: StepInstructionProps): ReactE
       <AppText
         variant="figure"
         role="heading"
-        numberOfLines={1}
         maxFontSizeMultiplier={1}
         style={[styles.headline, { fontSize }]}
       >
@@ -78,8 +78,9 @@ export function StepInstruction({ session, step }: StepInstructionProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  instruction: { gap: 2 },
-  headline: { lineHeight: 36 },
+  // If Navigate runs out of height, the note is clipped before any warning or control.
+  instruction: { flexShrink: 1, gap: 2, overflow: 'hidden', minHeight: HEADLINE_HEIGHT_DP },
+  headline: { lineHeight: HEADLINE_HEIGHT_DP },
   waypoints: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1, fontSize: 17 },
 });

@@ -29,7 +29,7 @@ function getDetourNotice(session: Session, detour: Detour): Notice {
   const skippedVia = hasSkippedViaNodes(session) ? 'It misses a via point.' : null;
   return {
     tone: newHazards ? 'warning' : 'info',
-    message: `Rerouted from waypoint ${detour.startIndex + 1}`,
+    message: `Detour from waypoint ${detour.startIndex + 1}`,
     detail: [skippedVia, newHazards].filter(Boolean).join(' ') || 'Go back there if you left it.',
     action: 'undoBlockage',
   };
@@ -61,7 +61,7 @@ export function getSessionNotice(session: Session, conditions: NoticeConditions)
     return {
       tone: 'danger',
       message: conditions.isCaveUnreadable ? 'Blocked, and the map is unreadable' : 'No way round',
-      detail: 'Press Escape for other options.',
+      detail: 'Try Escape instead.',
       action: 'undoBlockage',
     };
   }

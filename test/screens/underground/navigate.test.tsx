@@ -135,7 +135,7 @@ describe('way blocked', () => {
     await pressControl('Way blocked');
 
     expect(screen.getByLabelText('From B to X')).toBeOnTheScreen();
-    expectText('Rerouted from waypoint 2');
+    expectText('Detour from waypoint 2');
   });
 
   test('names the hazards that the detour adds', async () => {
