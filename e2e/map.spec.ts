@@ -99,7 +99,9 @@ test.describe('on Calibrate', () => {
     await expect(page.getByLabel('North arrow, at 0 degrees')).toBeVisible();
     const knob = await getCenter(page, 'north-knob');
     const center = await getCenter(page, 'north-arrow');
-    await performStrokes(page, [{ from: knob, to: { x: center.x - 100, y: center.y } }]);
+    // In a browser, gesture-handler drops the move that crosses the knob's edge, so end on the ring.
+    const west = { x: center.x - (center.y - knob.y), y: center.y };
+    await performStrokes(page, [{ from: knob, to: west }], { moveCount: 30 });
     await expect(page.getByLabel('North', { exact: true })).toHaveValue('270');
   });
 });
