@@ -37,7 +37,7 @@ export interface HazardSummary {
 }
 
 /** Returns the hazards of one step, most serious first. */
-export function getStepHazards(step: HazardFields): HazardType[] {
+function getStepHazards(step: HazardFields): HazardType[] {
   return HAZARD_TYPES.filter(type => HAZARD_PREDICATES[type](step));
 }
 

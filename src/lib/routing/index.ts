@@ -4,7 +4,6 @@ export { computePassageEscapes, type PassageEscape } from './escapeCosts';
 export { explainNoRoute, type NoRouteCause } from './explainNoRoute';
 export { buildCaveGraph, type CaveGraph } from './graph';
 export {
-  getStepHazards,
   HAZARD_NAMES,
   listStepHazardNames,
   summarizeHazards,
