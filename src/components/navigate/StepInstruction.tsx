@@ -43,43 +43,46 @@ export function StepInstruction({ session, step }: StepInstructionProps): ReactE
   );
 
   return (
-    <View aria-live="polite" style={styles.instruction}>
-      <AppText
-        variant="figure"
-        role="heading"
-        maxFontSizeMultiplier={1}
-        style={[styles.headline, { fontSize }]}
-      >
-        {headline}
-      </AppText>
-      <View accessible aria-label={`From ${currentName} to ${nextName}`} style={styles.waypoints}>
-        <AppText color="textSecondary" numberOfLines={1} style={styles.name}>
-          {currentName}
+    <View style={styles.clip}>
+      <View aria-live="polite" style={styles.instruction}>
+        <AppText
+          variant="figure"
+          role="heading"
+          maxFontSizeMultiplier={1}
+          style={[styles.headline, { fontSize }]}
+        >
+          {headline}
         </AppText>
-        <View>
-          <Icon icon={ArrowRight} color="textSecondary" size={18} />
+        <View accessible aria-label={`From ${currentName} to ${nextName}`} style={styles.waypoints}>
+          <AppText color="textSecondary" numberOfLines={1} style={styles.name}>
+            {currentName}
+          </AppText>
+          <View>
+            <Icon icon={ArrowRight} color="textSecondary" size={18} />
+          </View>
+          <AppText variant="bodyBold" numberOfLines={1} style={styles.name}>
+            {nextName}
+          </AppText>
         </View>
-        <AppText variant="bodyBold" numberOfLines={1} style={styles.name}>
-          {nextName}
-        </AppText>
+        {isPositionEstimated(session) && (
+          <AppText variant="captionBold" color="warningText" numberOfLines={1}>
+            Position estimated by the timer
+          </AppText>
+        )}
+        <StepDetails
+          step={step}
+          turnText={turnDeg === null ? undefined : describeTurn(turnDeg)}
+          numberOfLines={height >= TALL_WINDOW_HEIGHT_DP ? 4 : 2}
+        />
       </View>
-      {isPositionEstimated(session) && (
-        <AppText variant="captionBold" color="warningText" numberOfLines={1}>
-          Position estimated by the timer
-        </AppText>
-      )}
-      <StepDetails
-        step={step}
-        turnText={turnDeg === null ? undefined : describeTurn(turnDeg)}
-        numberOfLines={height >= TALL_WINDOW_HEIGHT_DP ? 4 : 2}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // If Navigate runs out of height, the note is clipped before any warning or control.
-  instruction: { flexShrink: 1, gap: 2, overflow: 'hidden', minHeight: HEADLINE_HEIGHT_DP },
+  clip: { flexShrink: 1, overflow: 'hidden', minHeight: HEADLINE_HEIGHT_DP },
+  instruction: { gap: 2 },
   headline: { lineHeight: HEADLINE_HEIGHT_DP },
   waypoints: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1, fontSize: 17 },
