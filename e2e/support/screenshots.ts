@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import { BUILD_DIRECTORY } from './baseConfig';
+import { findBrowserOnlyLayouts } from './findBrowserOnlyLayouts';
 import { findControlFaults } from './findControlFaults';
 import { expect, test } from './fixtures';
 import type { Preview } from './Preview';
@@ -38,5 +39,6 @@ export function registerScreenshot(
     }
     await saveScreenshot(page, name);
     expect(await findControlFaults(page)).toEqual([]);
+    expect(await findBrowserOnlyLayouts(page)).toEqual([]);
   });
 }
