@@ -2,14 +2,14 @@ import sharp from 'sharp';
 
 import { getWorkingEdgePx, type SurveyImage } from '../src/lib/tracing';
 
-/** Decodes an image file as the phone does: on white, at the tracer's working size. */
+/** Decodes an image, given by its path or its bytes, as the phone does: on white, at the tracer's working size. */
 export async function readSurveyImage(
-  imagePath: string,
+  file: string | Buffer,
   metresPerPixel: number | null,
 ): Promise<SurveyImage> {
-  const { width: imageWidth, height: imageHeight } = (await sharp(imagePath).metadata()).autoOrient;
+  const { width: imageWidth, height: imageHeight } = (await sharp(file).metadata()).autoOrient;
   const edgePx = getWorkingEdgePx(imageWidth, imageHeight);
-  const { data, info } = await sharp(imagePath)
+  const { data, info } = await sharp(file)
     .autoOrient()
     .flatten({ background: 'white' })
     .resize(edgePx, edgePx, { fit: 'inside', kernel: 'linear' })

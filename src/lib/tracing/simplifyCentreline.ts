@@ -33,6 +33,25 @@ function findWorstPoint(
   return worstIndex;
 }
 
+/** Replaces two consecutive bends in `keptIndices` by one wherever the tolerances allow it. */
+function* reduceBends(points: Point[], tolerances: number[], keptIndices: number[]): Task {
+  const isStraight = (first: number, last: number): boolean =>
+    findWorstPoint(points, tolerances, first, last) === -1;
+  let position = 1;
+  while (position + 2 < keptIndices.length) {
+    const [before, first, second, after] = keptIndices.slice(position - 1, position + 3);
+    const replacement = [(first + second) >> 1, first, second].find(
+      index => isStraight(before, index) && isStraight(index, after),
+    );
+    if (replacement === undefined) {
+      position++;
+    } else {
+      keptIndices.splice(position, 2, replacement);
+    }
+    yield;
+  }
+}
+
 /**
  * Reduces a centreline in working coordinates to a few bends. This is Douglas-Peucker with a
  * tolerance that follows the passage's width, so the result stays between the walls.
@@ -44,7 +63,7 @@ export function* simplifyCentreline(survey: PreparedSurvey, points: Point[]): Ta
       TOLERANCE_TO_CLEARANCE_RATIO * survey.clearances[getPixelIndex(survey, point)],
     ),
   );
-  const simplified = [points[0]];
+  const keptIndices = [0];
   const pendingEnds = [points.length - 1];
   let first = 0;
   while (pendingEnds.length > 0) {
@@ -52,12 +71,13 @@ export function* simplifyCentreline(survey: PreparedSurvey, points: Point[]): Ta
     const last = pendingEnds[pendingEnds.length - 1];
     const worstIndex = findWorstPoint(points, tolerances, first, last);
     if (worstIndex === -1) {
-      simplified.push(points[last]);
+      keptIndices.push(last);
       pendingEnds.pop();
       first = last;
     } else {
       pendingEnds.push(worstIndex);
     }
   }
-  return simplified;
+  yield* reduceBends(points, tolerances, keptIndices);
+  return keptIndices.map(index => points[index]);
 }

@@ -3,7 +3,8 @@ import type { TracingOptions } from './types';
 /** A computation that yields every few milliseconds, optionally with its completed fraction. */
 export type Task<Result = void> = Generator<number | void, Result, void>;
 
-const TIME_SLICE_MS = 16;
+/** Android resumes a timer on the next frame, so a shorter slice would idle for much of the time. */
+const TIME_SLICE_MS = 24;
 
 /** Loop iterations between two yields of a per-pixel loop. */
 export const PIXELS_PER_CHUNK = 2048;
@@ -22,11 +23,11 @@ export async function runTask<Result>(
 ): Promise<Result> {
   for (;;) {
     await new Promise<void>(resolve => setTimeout(resolve, 0));
-    if (signal?.aborted) {
-      throw new TracingCancelledError();
-    }
     const deadlineMs = Date.now() + TIME_SLICE_MS;
     do {
+      if (signal?.aborted) {
+        throw new TracingCancelledError();
+      }
       const step = task.next();
       if (step.done) {
         onProgress?.(1);

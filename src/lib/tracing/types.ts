@@ -79,6 +79,8 @@ export interface SuggestedCrossing extends Point {
 /** Ids are unique within one suggestion only. Call `resolveCrossings` before storing it. */
 export interface SuggestedNetwork extends SuggestedGraph {
   crossings: SuggestedCrossing[];
+  /** The median half-width of the passages. */
+  halfWidthPx: number;
 }
 
 export type SuggestResult =

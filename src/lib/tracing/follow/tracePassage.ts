@@ -1,12 +1,13 @@
 import type { Point } from '../../cave/types';
 import { findNearestPassagePixel } from '../findNearestPassagePixel';
-import { getQuantile } from '../raster/getQuantile';
+import { measureHalfWidthPx } from '../measureHalfWidthPx';
 import { getPixelPoint } from '../raster/grid';
 import { simplifyCentreline } from '../simplifyCentreline';
 import type { Task } from '../task';
 import type { FollowResult, PreparedSurvey } from '../types';
 import { convertToImagePoint, convertToWorkingPoint } from '../workingSize';
-import { findCentrePath } from './findCentrePath';
+import { centrePath } from './centrePath';
+import { findLeastCostPath } from './findLeastCostPath';
 
 export function* tracePassage(survey: PreparedSurvey, from: Point, to: Point): Task<FollowResult> {
   const workingFrom = convertToWorkingPoint(survey, from);
@@ -16,16 +17,16 @@ export function* tracePassage(survey: PreparedSurvey, from: Point, to: Point): T
   if (start === null || goal === null) {
     return { status: 'declined', reason: 'notInPassage' };
   }
-  const path = yield* findCentrePath(survey, start, goal);
+  const path = yield* findLeastCostPath(survey, start, goal);
   if (!path) {
     return { status: 'declined', reason: 'notConnected' };
   }
-  const centreline = [workingFrom, ...path.map(index => getPixelPoint(survey, index)), workingTo];
+  const points = [workingFrom, ...path.map(index => getPixelPoint(survey, index)), workingTo];
+  const centreline = yield* centrePath(survey, points);
   const bendPoints = (yield* simplifyCentreline(survey, centreline)).slice(1, -1);
-  const clearances = Uint8Array.from(path, index => survey.clearances[index]).sort();
   return {
     status: 'followed',
-    halfWidthPx: Math.max(1, getQuantile(clearances, 0.5)) * survey.scaleX,
+    halfWidthPx: measureHalfWidthPx(survey, path),
     bendPoints: bendPoints.map(point => convertToImagePoint(survey, point)),
   };
 }

@@ -13,6 +13,8 @@ const MISSING_WALL_PENALTY = 1.25;
 const NARROW_SIDE_BONUS = 0.1;
 /** Penalty for calling open paper a passage, per pixel of area divided by the search radius. */
 const OPEN_AREA_PENALTY = 0.5;
+/** Open paper larger than this fraction of the sheet is rock, even if a frame encloses it. */
+const MAX_CHAMBER_AREA = 0.08;
 /** Two cells on the same side of a wall also touch for this length inside its ink. */
 const WALL_OVERLAP_PX = 4;
 const CERTAIN = 1e9;
@@ -40,11 +42,13 @@ export interface CellModel {
 
 export function* buildCellModel(
   boundaries: Boundary[],
-  { openAreas, radii }: Cells,
+  { labels, openAreas, radii }: Cells,
   searchRadiusPx: number,
 ): Task<CellModel> {
-  const priors = new Float64Array(openAreas).map(
-    area => (-OPEN_AREA_PENALTY * area) / searchRadiusPx,
+  const priors = new Float64Array(openAreas).map(area =>
+    area > MAX_CHAMBER_AREA * labels.length
+      ? -CERTAIN
+      : (-OPEN_AREA_PENALTY * area) / searchRadiusPx,
   );
   priors[NO_CELL] = -CERTAIN;
   priors[FILL_CELL] = CERTAIN;

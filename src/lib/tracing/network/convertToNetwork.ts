@@ -1,3 +1,4 @@
+import { measureHalfWidthPx } from '../measureHalfWidthPx';
 import { getPixelIndex } from '../raster/grid';
 import { simplifyCentreline } from '../simplifyCentreline';
 import type { Task } from '../task';
@@ -27,7 +28,12 @@ export function* convertToNetwork(
   const getNodeId = (vertex: Vertex): string => `node-${numbers.get(vertex)}`;
   const getPassageId = (edge: Edge): string => `passage-${numbers.get(edge)}`;
 
-  const network: SuggestedNetwork = { nodes: [], passages: [], crossings: [] };
+  const midpoints = Array.from(graph.edges, ({ points }) => points[points.length >> 1]);
+  const halfWidthPx = measureHalfWidthPx(
+    survey,
+    midpoints.map(point => getPixelIndex(survey, point)),
+  );
+  const network: SuggestedNetwork = { nodes: [], passages: [], crossings: [], halfWidthPx };
   for (const vertex of graph.vertices) {
     const node = { id: getNodeId(vertex), ...convertToImagePoint(survey, vertex.point) };
     network.nodes.push(node);

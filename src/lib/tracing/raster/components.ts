@@ -37,18 +37,16 @@ export function* findRuns({ width }: Grid, mask: Uint8Array, value: 0 | 1): Task
 
 /** Returns the indices of the set pixels of the binary `mask`, ascending. */
 export function* listPixels(grid: Grid, mask: Uint8Array): Task<Int32Array> {
-  const indices = new Int32Array(mask.length);
+  const runs = yield* findRuns(grid, mask, 1);
+  const indices = new Int32Array(runs.reduce((sum, { start, end }) => sum + end - start, 0));
   let count = 0;
-  for (let rowStart = 0; rowStart < mask.length; rowStart += grid.width) {
-    const row = mask.subarray(rowStart, rowStart + grid.width);
-    for (let x = row.indexOf(1); x !== -1; x = row.indexOf(1, x)) {
-      while (row[x] === 1) {
-        indices[count++] = rowStart + x++;
-      }
+  for (const { start, end } of runs) {
+    for (let index = start; index < end; index++) {
+      indices[count++] = index;
     }
     yield;
   }
-  return indices.slice(0, count);
+  return indices;
 }
 
 function findRoot(parents: Int32Array, index: number): number {

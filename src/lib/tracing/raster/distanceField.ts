@@ -41,7 +41,7 @@ function expandFront(
   return length;
 }
 
-/** Returns the pixels of `front` whose distance is 1 because they touch a source. */
+/** Gives distance 1 to the pixels that touch `sources`, and returns their count. */
 function* seedFront(grid: Grid, field: DistanceField, sources: Int32Array): Task<number> {
   let length = 0;
   yield* forEachChunk(sources, chunk => {

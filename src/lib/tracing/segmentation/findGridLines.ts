@@ -11,8 +11,13 @@ const MAX_OFFSET_PX = 1.5;
 const MAX_SEGMENT_GAP_PX = 10 * BLOCK_PX;
 /** A line needs segments along this fraction of the image's shorter edge. */
 const MIN_LINE_COVERAGE = 0.15;
-/** Fewer long straight lines than this are more likely the walls of a mine level than a grid. */
+/** Fewer aligned lines than this are more likely the walls of straight passages than a grid. */
 const MIN_GRID_LINE_COUNT = 5;
+const MAX_SKEW_RAD = 0.07;
+/** Closer lines are two fits of the same line. */
+const WALL_SPACING_RANGE_PX = [6, 32];
+/** A frame's standard deviation along its length, as a fraction of the shorter edge. */
+const MIN_FRAME_SPREAD = 0.15;
 
 /** Count, Σx, Σy, Σx², Σxy and Σy² of a set of pixels. */
 type Moments = number[];
@@ -108,12 +113,30 @@ function continuesLine(line: FittedLine, segment: FittedLine): boolean {
   );
 }
 
-/** Finds the long straight lines of a map grid, at any rotation, among the shaded `pixels`. */
+/** Whether two lines are parallel or perpendicular, within the skew of a photograph. */
+function areAligned({ direction: first }: Line, { direction: second }: Line): boolean {
+  const sine = first.x * second.y - first.y * second.x;
+  const cosine = first.x * second.x + first.y * second.y;
+  return Math.min(Math.abs(sine), Math.abs(cosine)) <= MAX_SKEW_RAD;
+}
+
+/** Whether two lines are parallel and close, like the walls of a straight passage. */
+function areWallPair(first: FittedLine, second: FittedLine): boolean {
+  const { x, y } = first.direction;
+  const offsetPx = Math.abs(
+    x * (second.centre.y - first.centre.y) - y * (second.centre.x - first.centre.x),
+  );
+  const isParallel =
+    Math.abs(x * second.direction.y - y * second.direction.x) <= MAX_ANGLE_ERROR_RAD;
+  return isParallel && offsetPx >= WALL_SPACING_RANGE_PX[0] && offsetPx <= WALL_SPACING_RANGE_PX[1];
+}
+
+/** Finds the long straight lines of a map grid and its frame, at any rotation, among the shaded `pixels`. */
 export function* findGridLines(contrast: Contrast, pixels: Int32Array): Task<Line[]> {
   const unassigned = new Set(yield* findSegments(contrast, pixels));
-  const minSegmentCount =
-    (MIN_LINE_COVERAGE * Math.min(contrast.width, contrast.height)) / BLOCK_PX;
-  const lines: Line[] = [];
+  const shorterEdgePx = Math.min(contrast.width, contrast.height);
+  const minSegmentCount = (MIN_LINE_COVERAGE * shorterEdgePx) / BLOCK_PX;
+  const lines: FittedLine[] = [];
   for (const first of unassigned) {
     unassigned.delete(first);
     let line = first;
@@ -130,5 +153,12 @@ export function* findGridLines(contrast: Contrast, pixels: Int32Array): Task<Lin
     }
     yield;
   }
-  return lines.length >= MIN_GRID_LINE_COUNT ? lines : [];
+  const singleLines = lines.filter(line => !lines.some(other => areWallPair(line, other)));
+  const gridLines = singleLines.filter(
+    line => singleLines.filter(other => areAligned(line, other)).length >= MIN_GRID_LINE_COUNT,
+  );
+  const isFrame = (line: FittedLine): boolean => line.spreadPx > MIN_FRAME_SPREAD * shorterEdgePx;
+  return gridLines.length > 0
+    ? singleLines.filter(line => gridLines.includes(line) || isFrame(line))
+    : [];
 }

@@ -12,6 +12,8 @@ import type { Task } from '../task';
 
 /** A detached mark smaller than this fraction of the sheet is a letter, a symbol or a dash. */
 const MAX_SYMBOL_EXTENT = 0.022;
+const MAX_UNDERLINE_LENGTH = 0.15;
+const MAX_UNDERLINE_SLOPE = 0.08;
 const MIN_DASH_EXTENT_PX = 4;
 /** A dash has a mean thickness below this fraction of its length. */
 const MAX_DASH_THICKNESS_RATIO = 0.3;
@@ -29,51 +31,63 @@ function isStroke(component: Component): boolean {
   );
 }
 
-/** Returns the strokes among `smallMarks` that are not next to a letter. */
-function* findDashes(smallMarks: Component[]): Task<Set<Component>> {
+function isHorizontalRule({ minX, maxX, minY, maxY }: Component, sheetSizePx: number): boolean {
+  const lengthPx = maxX - minX;
+  return (
+    lengthPx < MAX_UNDERLINE_LENGTH * sheetSizePx && maxY - minY < MAX_UNDERLINE_SLOPE * lengthPx
+  );
+}
+
+/** Returns the small marks and the underlines among `components`, except dashes of a wall. */
+function* findSymbols(components: Component[], sheetSizePx: number): Task<Component[]> {
+  const maxExtentPx = MAX_SYMBOL_EXTENT * sheetSizePx;
   const strokes: Component[] = [];
   const letters: Component[] = [];
-  for (const mark of smallMarks) {
-    if (isStroke(mark)) {
-      strokes.push(mark);
-    } else if (measureExtentPx(mark) >= 2 * MIN_DASH_EXTENT_PX) {
-      letters.push(mark);
+  const specks: Component[] = [];
+  for (const component of components) {
+    const extentPx = measureExtentPx(component);
+    if (extentPx < maxExtentPx ? isStroke(component) : isHorizontalRule(component, sheetSizePx)) {
+      strokes.push(component);
+    } else if (extentPx < maxExtentPx) {
+      (extentPx < 2 * MIN_DASH_EXTENT_PX ? specks : letters).push(component);
     }
     yield;
   }
+  return specks.concat(letters, yield* selectNearLetters(strokes, letters, maxExtentPx / 2));
+}
+
+function* selectNearLetters(
+  strokes: Component[],
+  letters: Component[],
+  maxMarginPx: number,
+): Task<Component[]> {
   if (letters.length === 0) {
-    return new Set(strokes);
+    return [];
   }
   const letterIndex = new Flatbush(letters.length);
   letters.forEach(({ minX, minY, maxX, maxY }) => letterIndex.add(minX, minY, maxX, maxY));
+  yield;
   letterIndex.finish();
-  const dashes = new Set<Component>();
+  const selected: Component[] = [];
   for (const stroke of strokes) {
-    const { minX, minY, maxX, maxY } = stroke;
-    const margin = LETTER_SPACING_RATIO * measureExtentPx(stroke);
-    if (
-      letterIndex.search(minX - margin, minY - margin, maxX + margin, maxY + margin).length === 0
-    ) {
-      dashes.add(stroke);
-    }
     yield;
+    const { minX, minY, maxX, maxY } = stroke;
+    const margin = Math.min(maxMarginPx, LETTER_SPACING_RATIO * measureExtentPx(stroke));
+    if (letterIndex.search(minX - margin, minY - margin, maxX + margin, maxY + margin).length > 0) {
+      selected.push(stroke);
+    }
   }
-  return dashes;
+  return selected;
 }
 
 /** Erases detached letters and symbols from `ink` and `fill`, and returns the union of the rest. */
 export function* removeSymbols(grid: Grid, ink: Uint8Array, fill: Uint8Array): Task<Uint8Array> {
   const marks = ink.slice();
   yield* paintRuns(marks, yield* findRuns(grid, fill, 1), 1);
-  const maxExtentPx = MAX_SYMBOL_EXTENT * getSheetSizePx(grid);
   const components = yield* findComponents(grid, marks, 1);
-  const smallMarks = components.filter(component => measureExtentPx(component) < maxExtentPx);
-  const dashes = yield* findDashes(smallMarks);
-  for (const mark of smallMarks) {
-    if (!dashes.has(mark) || fill[mark.runs[0].start]) {
-      for (const raster of [marks, ink, fill]) {
-        yield* paintRuns(raster, mark.runs, 0);
-      }
+  for (const { runs } of yield* findSymbols(components, getSheetSizePx(grid))) {
+    for (const raster of [marks, ink, fill]) {
+      yield* paintRuns(raster, runs, 0);
     }
   }
   return marks;
