@@ -46,6 +46,7 @@ export function StepPanel({ prompt, footer, children }: StepPanelProps): ReactEl
         contentContainerStyle={styles.content}
         onLayout={handleLayout}
         persistentScrollbar
+        style={styles.scrollView}
       >
         {prompt}
         <View
@@ -63,6 +64,7 @@ export function StepPanel({ prompt, footer, children }: StepPanelProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm, paddingVertical: SPACING.xs },
   fields: { gap: SPACING.sm },
 });

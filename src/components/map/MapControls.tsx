@@ -48,15 +48,17 @@ export function MapControls({
           {leftControls}
         </View>
         <View style={styles.bottom} onLayout={reportLayout('bottomLeft')}>
-          {scale}
+          <View style={styles.keyRow}>
+            {hasLegend && (
+              <MapButton icon={List} label="Show legend" onPress={() => setIsLegendOpen(true)} />
+            )}
+            {scale}
+          </View>
           {notice}
         </View>
         <View style={[styles.column, styles.right]} onLayout={reportLayout('topRight')}>
           {rightControls}
           <MapButton icon={Maximize} label="Fit map to screen" onPress={onFit} />
-          {hasLegend && (
-            <MapButton icon={List} label="Show legend" onPress={() => setIsLegendOpen(true)} />
-          )}
         </View>
         {isLegendOpen && hasLegend && (
           <MapLegend controlSize={controlSize} onClose={() => setIsLegendOpen(false)} />
@@ -85,6 +87,12 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignItems: 'flex-start',
     gap: SPACING.xs,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
+  },
+  keyRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
   },
 });

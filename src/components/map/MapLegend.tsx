@@ -48,7 +48,7 @@ export function MapLegend({ controlSize, onClose }: MapLegendProps): ReactElemen
           onPress={onClose}
         />
       </View>
-      <ScrollView persistentScrollbar contentContainerStyle={styles.grid}>
+      <ScrollView persistentScrollbar style={styles.scrollView} contentContainerStyle={styles.grid}>
         {ENTRIES.map(({ label, symbol }) => (
           <View key={label} style={styles.entry}>
             <View style={styles.symbol}>{symbol}</View>
@@ -81,6 +81,7 @@ const useStyles = createStyleHook(({ colors, borderWidth }) => ({
     justifyContent: 'space-between',
     paddingLeft: 12,
   },
+  scrollView: { flexGrow: 0 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingLeft: 12, paddingBottom: SPACING.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, width: '50%', minHeight: 26 },
   symbol: { width: LINE_SWATCH_SIZE.width, alignItems: 'center' },
