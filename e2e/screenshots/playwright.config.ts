@@ -16,6 +16,8 @@ const VIEWPORTS = [
 
 export default defineConfig<PreviewOptions>({
   ...baseConfig,
+  fullyParallel: true,
+  workers: '50%',
   projects: [
     ...Object.entries(APPEARANCES).flatMap(([appearance, defaultSettings]) =>
       VIEWPORTS.map(viewport => ({
