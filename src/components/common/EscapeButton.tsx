@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from './Button';
 
-export function EscapeButton({ caveId }: { caveId: string }): ReactElement {
+export const EscapeButton = memo(function EscapeButtonContent({
+  caveId,
+}: {
+  caveId: string;
+}): ReactElement {
   const navigation = useNavigation();
   return (
     <Button
@@ -13,4 +17,4 @@ export function EscapeButton({ caveId }: { caveId: string }): ReactElement {
       onPress={() => navigation.navigate('Escape', { caveId })}
     />
   );
-}
+});

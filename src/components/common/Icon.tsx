@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTheme } from '../../context/ThemeContext';
 import type { Palette } from '../../styles/palettes';
 
@@ -11,7 +11,11 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): ReactElement {
+export const Icon = memo(function IconContent({
+  icon: Glyph,
+  color = 'text',
+  size = 22,
+}: IconProps): ReactElement {
   const { colors, isHighContrast } = useTheme();
   return <Glyph color={colors[color]} size={size} strokeWidth={isHighContrast ? 2.5 : 2} />;
-}
+});
