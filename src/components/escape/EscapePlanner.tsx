@@ -72,7 +72,7 @@ export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps
         style={styles.map}
       />
       <Panel>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
           <AppText variant="title" role="heading">
             Where are you?
           </AppText>
@@ -122,5 +122,6 @@ export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps
 
 const styles = StyleSheet.create({
   map: { minHeight: 110 },
+  scroll: { flexGrow: 0 },
   content: { gap: SPACING.sm },
 });
