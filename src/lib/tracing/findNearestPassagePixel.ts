@@ -17,16 +17,20 @@ interface Hit {
 }
 
 /** Returns the first passage pixel in one direction from `tap`, if it is near enough. */
-function castRay(survey: PreparedSurvey, tap: Point, angleRad: number): Hit | null {
-  const sheetSizePx = getSheetSizePx(survey);
-  const tapRadiusPx = Math.max(MIN_TAP_RADIUS_PX, MAX_TAP_ERROR * sheetSizePx);
+function castRay(
+  survey: PreparedSurvey,
+  tap: Point,
+  tapRadiusPx: number,
+  angleRad: number,
+): Hit | null {
+  const maxDistancePx = Math.max(tapRadiusPx, MAX_ENTRANCE_DISTANCE * getSheetSizePx(survey));
   const dx = Math.cos(angleRad);
   const dy = Math.sin(angleRad);
   const getIndexAt = (distancePx: number): number =>
     getPixelIndex(survey, { x: tap.x + dx * distancePx, y: tap.y + dy * distancePx });
 
   let isBehindInk = false;
-  for (let distancePx = 0; distancePx < MAX_ENTRANCE_DISTANCE * sheetSizePx; distancePx++) {
+  for (let distancePx = 0; distancePx <= maxDistancePx; distancePx++) {
     const index = getIndexAt(distancePx);
     // The second pixel catches a diagonal wall that the ray would otherwise pass through.
     isBehindInk ||= survey.ink[index] === 1 || survey.ink[index + 1] === 1;
@@ -45,10 +49,19 @@ function castRay(survey: PreparedSurvey, tap: Point, angleRad: number): Hit | nu
  * Returns the index of the passage pixel nearest to the working point `tap`. Returns null unless the
  * tap is in a passage, just misses one, or is in front of an open entrance.
  */
-export function* findNearestPassagePixel(survey: PreparedSurvey, tap: Point): Task<number | null> {
+export function* findNearestPassagePixel(
+  survey: PreparedSurvey,
+  tap: Point,
+  minRadiusPx = 0,
+): Task<number | null> {
+  const tapRadiusPx = Math.max(
+    minRadiusPx,
+    MIN_TAP_RADIUS_PX,
+    MAX_TAP_ERROR * getSheetSizePx(survey),
+  );
   let nearest: Hit | null = null;
   for (let ray = 0; ray < RAY_COUNT; ray++) {
-    const hit = castRay(survey, tap, (2 * Math.PI * ray) / RAY_COUNT);
+    const hit = castRay(survey, tap, tapRadiusPx, (2 * Math.PI * ray) / RAY_COUNT);
     if (hit && (!nearest || hit.distancePx < nearest.distancePx)) {
       nearest = hit;
     }

@@ -6,12 +6,12 @@ import { runTask } from './task';
 import type {
   FollowResult,
   PreparedSurvey,
+  SuggestOptions,
   SuggestResult,
   SurveyImage,
   TracingOptions,
 } from './types';
 
-export { resolveCrossings } from './resolveCrossings';
 export { TracingCancelledError } from './task';
 export type * from './types';
 export { getWorkingEdgePx } from './workingSize';
@@ -38,7 +38,7 @@ export function followPassage(
 export function suggestNetwork(
   survey: PreparedSurvey,
   seed: Point,
-  options?: TracingOptions,
+  options?: SuggestOptions,
 ): Promise<SuggestResult> {
-  return runTask(traceNetwork(survey, seed), options);
+  return runTask(traceNetwork(survey, seed, options?.tapRadiusPx), options);
 }

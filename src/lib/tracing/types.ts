@@ -23,6 +23,11 @@ export interface TracingOptions {
   onProgress?: (fraction: number) => void;
 }
 
+export interface SuggestOptions extends TracingOptions {
+  /** How far the seed may miss a passage, if that is more than the default. */
+  tapRadiusPx?: number;
+}
+
 /** The segmented survey, at the working size. Read-only, so calls may share it concurrently. */
 export interface PreparedSurvey extends Sheet {
   /** Stored-image pixels per working pixel. */
@@ -70,13 +75,13 @@ export interface SuggestedGraph {
 
 /** A node where two passages cross in plan, and so may be on different levels. */
 export interface SuggestedCrossing extends Point {
-  /** The id of the node that the four arms share until `resolveCrossings` separates them. */
+  /** The id of the node that the four arms share. */
   id: string;
   /** Two pairs of passage ids. The arms of a pair continue into each other. */
   armPairs: [[string, string], [string, string]];
 }
 
-/** Ids are unique within one suggestion only. Call `resolveCrossings` before storing it. */
+/** Every crossing is joined in it, until the caller separates the arms. Ids are local to it. */
 export interface SuggestedNetwork extends SuggestedGraph {
   crossings: SuggestedCrossing[];
   /** The median half-width of the passages. */

@@ -83,6 +83,24 @@ describe('suggestNetwork', () => {
     expect(Math.max(...deviationsPx)).toBeLessThan(PASSAGE_WIDTH_PX / 2);
   });
 
+  it('suggests one line for a passage with a pale seam in its fill', async () => {
+    const seam = drawStroke(createPolyline([240, 218], [400, 362]), 'white', 2);
+
+    const network = await suggestFor([MAIN_PASSAGE], { fillColour: '#f5c080', overlay: seam });
+
+    expect(network.passages).toHaveLength(1);
+  });
+
+  it('accepts a seed that misses the passage by less than tapRadiusPx', async () => {
+    const result = await suggestNetwork(
+      await prepareDrawing(),
+      { x: 220, y: 160 },
+      { tapRadiusPx: 40 },
+    );
+
+    expect(result.status).toBe('suggested');
+  });
+
   it('leaves out an alcove', async () => {
     const alcove = createPolyline([320, 290], [330, 279]);
 

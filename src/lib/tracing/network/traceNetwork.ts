@@ -28,8 +28,16 @@ function* extractGraph(survey: PreparedSurvey, mask: Uint8Array): Task<SkeletonG
   return graph;
 }
 
-export function* traceNetwork(survey: PreparedSurvey, seed: Point): Task<SuggestResult> {
-  const seedIndex = yield* findNearestPassagePixel(survey, convertToWorkingPoint(survey, seed));
+export function* traceNetwork(
+  survey: PreparedSurvey,
+  seed: Point,
+  tapRadiusPx = 0,
+): Task<SuggestResult> {
+  const seedIndex = yield* findNearestPassagePixel(
+    survey,
+    convertToWorkingPoint(survey, seed),
+    tapRadiusPx / survey.scaleX,
+  );
   if (seedIndex === null) {
     return { status: 'noPassage' };
   }

@@ -1,5 +1,5 @@
 import { PASSAGE } from '../labelling/cellModel';
-import { findComponents, paintRuns } from '../raster/components';
+import { findComponents, measureExtentPx, paintRuns } from '../raster/components';
 import { convertToSheetPx, type Sheet, type SheetRange } from '../sheet';
 import { forEachChunk, type Task } from '../task';
 import type { Cells } from './splitIntoCells';
@@ -8,6 +8,8 @@ import type { Cells } from './splitIntoCells';
 const MAX_BOULDER_SIZE_M = 1;
 /** The limits of that edge, as fractions of the sheet. */
 const MAX_BOULDER_SIZE_RANGE: SheetRange = [0.007, 0.025];
+/** A hole thinner than this is a line within a passage, such as the blurred edge of a stream. */
+const MAX_SLIVER_THICKNESS_PX = 3;
 
 function copyStates(
   mask: Uint8Array,
@@ -36,7 +38,9 @@ export function* buildPassageMask(
   const maxBoulderArea = convertToSheetPx(grid, MAX_BOULDER_SIZE_M, MAX_BOULDER_SIZE_RANGE) ** 2;
   for (const hole of yield* findComponents(grid, mask, 0)) {
     const isChamberCentre = cellStates[labels[hole.runs[0].start]] === PASSAGE;
-    if (hole.minY > 0 && (hole.area <= maxBoulderArea || isChamberCentre)) {
+    const isSliver = hole.area <= MAX_SLIVER_THICKNESS_PX * measureExtentPx(hole);
+    // The component in the first row is the paper around the cave.
+    if (hole.minY > 0 && (hole.area <= maxBoulderArea || isSliver || isChamberCentre)) {
       yield* paintRuns(mask, hole.runs, 1);
     }
   }
