@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { projectOntoPolyline } from '../../../src/lib/cave/geometry';
-import type { PixelBuffer } from '../../../src/services/images';
 import { buildPoints } from '../../lib/editing/drawnCave';
 import { buildCave, buildCaveMap } from '../../support/caveBuilders';
+import { drawSurveyPixels } from '../../support/drawSurveyPixels';
 import { tapMapQuickly } from '../../support/mapGestures';
 import { finishFollowing, openEditor } from '../../support/openEditor';
 import { pressControl } from '../../support/renderApp';
@@ -17,22 +16,10 @@ const [ENTRANCE, CORNER, FAR_END] = buildPoints([60, 80], [420, 80], [420, 420])
 const [FORK, SIDE_END] = buildPoints([240, 80], [240, 320]);
 const BLANK_PAPER = { x: 70, y: 430 };
 
-function drawSurvey(): PixelBuffer {
-  const data = new Uint8Array(IMAGE_EDGE_PX ** 2 * 4).fill(255);
-  for (let index = 0; index < IMAGE_EDGE_PX ** 2; index++) {
-    const point = { x: index % IMAGE_EDGE_PX, y: Math.floor(index / IMAGE_EDGE_PX) };
-    const distancePx = Math.min(
-      projectOntoPolyline([ENTRANCE, CORNER, FAR_END], point).distancePx,
-      projectOntoPolyline([FORK, SIDE_END], point).distancePx,
-    );
-    if (distancePx < 12) {
-      data.set(distancePx < 10 ? [235, 200, 130] : [0, 0, 0], index * 4);
-    }
-  }
-  return { width: IMAGE_EDGE_PX, height: IMAGE_EDGE_PX, data };
-}
-
-const SURVEY_PIXELS = drawSurvey();
+const SURVEY_PIXELS = drawSurveyPixels(IMAGE_EDGE_PX, [
+  [ENTRANCE, CORNER, FAR_END],
+  [FORK, SIDE_END],
+]);
 
 async function openForFollowing() {
   const size = { imageWidth: IMAGE_EDGE_PX, imageHeight: IMAGE_EDGE_PX };
