@@ -5,16 +5,26 @@ import { useSaveFailure } from '../../context/SaveStatusContext';
 import { SPACING } from '../../styles/theme';
 import { Banner } from '../common/Banner';
 
-/** Kept to two short lines, because it also takes its height from the Navigate screen. */
-export function SaveFailureBanner(): ReactElement | null {
+interface SaveFailureBannerProps {
+  /** Shows one line and no button. The write is still retried automatically. */
+  isCompact?: boolean;
+}
+
+export function SaveFailureBanner({
+  isCompact = false,
+}: SaveFailureBannerProps): ReactElement | null {
   const failure = useSaveFailure();
   if (!failure) {
     return null;
   }
+  const message = failure.isDiskFull ? 'Not saved: the phone is full' : 'Not saved: storage error';
+  if (isCompact) {
+    return <Banner tone="warning" message={message} style={styles.compactBanner} />;
+  }
   return (
     <Banner
       tone="warning"
-      message={failure.isDiskFull ? 'Not saved: the phone is full' : 'Not saved: storage error'}
+      message={message}
       detail={failure.isDiskFull ? 'Free some space.' : 'Keep the app open.'}
       action={{ label: 'Retry', size: 'large', onPress: failure.retry }}
       style={styles.banner}
@@ -24,4 +34,5 @@ export function SaveFailureBanner(): ReactElement | null {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+  compactBanner: { marginHorizontal: SPACING.md, marginBottom: SPACING.xs },
 });
