@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CaveMapGate } from '../components/cave/CaveMapGate';
@@ -11,6 +11,7 @@ import { PANEL_OVERLAP } from '../components/common/Panel';
 import { Screen } from '../components/common/Screen';
 import { CaveMapView } from '../components/map/CaveMapView';
 import { MapButton } from '../components/map/MapButton';
+import type { CaveMapViewHandle } from '../components/map/types';
 import { buildEscapeView } from '../components/mapCheck/escapeView';
 import { EscapeViewPanel } from '../components/mapCheck/EscapeViewPanel';
 import { MapCheckBanner } from '../components/mapCheck/MapCheckBanner';
@@ -18,11 +19,11 @@ import { MapToolsSheet } from '../components/mapCheck/MapToolsSheet';
 import { NoRoutesPanel } from '../components/routes/NoRoutesPanel';
 import { RouteActionSheet } from '../components/routes/RouteActionSheet';
 import { RoutesPanel } from '../components/routes/RoutesPanel';
-import { useMapHighlight } from '../components/routes/useMapHighlight';
 import { useSettings } from '../context/SettingsContext';
 import { useCaveGraph } from '../hooks/useCaveGraph';
 import type { ReadyCaveMap } from '../hooks/useCaveMap';
 import { useFocusedValue } from '../hooks/useFocusedValue';
+import { useMapHighlight } from '../hooks/useMapHighlight';
 import { useStartRoute } from '../hooks/useStartRoute';
 import type { Route } from '../lib/cave/types';
 import { formatCount } from '../lib/units';
@@ -46,7 +47,8 @@ function CaveOverview({ readyMap }: { readyMap: ReadyCaveMap }): ReactElement {
   const startRoute = useStartRoute();
   const { paceMPerMin } = useSettings().settings;
   const graph = useCaveGraph(caveMap);
-  const highlight = useMapHighlight(caveMap, graph);
+  const mapRef = useRef<CaveMapViewHandle>(null);
+  const highlight = useMapHighlight(caveMap, graph, points => mapRef.current?.zoomToPoints(points));
   const [menuRoute, setMenuRoute] = useState<Route | null>(null);
   const [isToolMenuOpen, setIsToolMenuOpen] = useState(false);
   const [isEscapeViewOpen, setIsEscapeViewOpen] = useState(false);
@@ -64,7 +66,7 @@ function CaveOverview({ readyMap }: { readyMap: ReadyCaveMap }): ReactElement {
   }
 
   function openEscapeView(): void {
-    highlight.clear();
+    highlight.clearHighlight();
     setIsEscapeViewOpen(true);
   }
 
@@ -110,7 +112,7 @@ function CaveOverview({ readyMap }: { readyMap: ReadyCaveMap }): ReactElement {
         />
       )}
       <CaveMapView
-        ref={highlight.mapRef}
+        ref={mapRef}
         caveMap={caveMap}
         {...highlight.layers}
         isMuted={highlight.routeId !== null}

@@ -12,15 +12,16 @@ import { CaveMapView } from '../components/map/CaveMapView';
 import { MapButton } from '../components/map/MapButton';
 import type { CaveMapViewHandle } from '../components/map/types';
 import { PlanPanel } from '../components/routes/PlanPanel';
-import { buildRouteLayers } from '../components/routes/routeLayers';
-import { suggestRouteName } from '../components/routes/routeTexts';
-import { useIsShortScreen } from '../components/routes/useIsShortScreen';
-import { useRoutePlanner } from '../components/routes/useRoutePlanner';
-import { useStopPicker } from '../components/routes/useStopPicker';
+import { StopSheets } from '../components/routes/StopSheets';
 import { useSettings } from '../context/SettingsContext';
 import type { ReadyCaveMap } from '../hooks/useCaveMap';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useRoutePlanner } from '../hooks/useRoutePlanner';
 import { useStartRoute } from '../hooks/useStartRoute';
+import { useStopPicker } from '../hooks/useStopPicker';
 import { createId } from '../lib/createId';
+import { buildRouteLayers } from '../lib/planning/routeLayers';
+import { suggestRouteName } from '../lib/planning/routeTexts';
 import { createRoute, getNewViaSlot, type FoundPlan } from '../lib/routing/routeDraft';
 import { saveRoute } from '../lib/routing/routeEdits';
 import type { ScreenProps } from '../navigation/types';
@@ -55,14 +56,16 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
 
   const savedRoute = caveMap.routes.find(route => route.id === routeId);
   const planner = useRoutePlanner(caveMap, savedRoute);
-  const stopPicker = useStopPicker(caveMap.nodes, planner, () => {
-    setIsFittedToRoute(true);
-    mapRef.current?.zoomToPoints([]);
-  });
+  const stopPicker = useStopPicker(caveMap.nodes, planner);
   const { draft, plan } = planner;
   const hasBothEnds = draft.startNodeId !== null && draft.endNodeId !== null;
   const path = plan.status === 'found' ? plan.path : null;
   const layers = useMemo(() => buildRouteLayers(caveMap, draft, path), [caveMap, draft, path]);
+
+  function fitToRoute(): void {
+    setIsFittedToRoute(true);
+    mapRef.current?.zoomToPoints([]);
+  }
 
   function saveAndNavigate(foundPlan: FoundPlan, name: string): void {
     const identity = {
@@ -87,7 +90,7 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
         {...layers}
         isMuted={path !== null}
         insets={{ bottom: PANEL_OVERLAP }}
-        onTap={stopPicker.handleMapTap}
+        onTap={tap => stopPicker.selectNodes(tap.nodeIds)}
         rightControls={
           <>
             <MapButton
@@ -112,7 +115,12 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
         onChooseStop={stopPicker.openList}
         onSave={() => setIsNaming(true)}
       />
-      {stopPicker.sheet}
+      <StopSheets
+        nodes={caveMap.nodes}
+        draft={draft}
+        picker={stopPicker}
+        onListSelect={fitToRoute}
+      />
       {isNaming && plan.status === 'found' && (
         <NameSheet
           title="Name this route"

@@ -3,9 +3,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useCaveGraph } from '../../hooks/useCaveGraph';
 import type { CaveMap } from '../../lib/cave/types';
+import { describeFinding } from '../../lib/planning/findingTexts';
 import { checkMap } from '../../lib/routing';
 import { Banner } from '../common/Banner';
-import { describeFinding } from './findingTexts';
 
 interface MapCheckBannerProps {
   caveMap: Pick<CaveMap, 'nodes' | 'passages'>;

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createStyleHook } from '../../hooks/createStyleHook';
-import { useBackButton } from '../../hooks/useBackButton';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
+import { BackButtonListener } from '../common/BackButtonListener';
 import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Touchable } from '../common/Touchable';
-import { useIsShortScreen } from './useIsShortScreen';
 
 const SWIPE_DISTANCE_DP = 16;
 
@@ -28,11 +28,6 @@ interface ExpandablePanelProps {
   /** A control at the right of the header. */
   action?: ReactNode;
   children: ReactNode;
-}
-
-function BackButtonListener({ onPress }: { onPress: () => void }): null {
-  useBackButton(onPress);
-  return null;
 }
 
 /** A panel beneath the map. A tap or a swipe on its header expands and collapses it. */

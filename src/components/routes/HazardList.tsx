@@ -8,11 +8,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
+import { formatHazardLengths, formatHazardName } from '../../lib/planning/routeTexts';
 import type { HazardSummary, HazardType } from '../../lib/routing';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon, type IconComponent } from '../common/Icon';
-import { formatHazardLengths, formatHazardName } from './routeTexts';
 
 const HAZARD_ICONS: Record<HazardType, IconComponent> = {
   highFloodRisk: CloudRain,

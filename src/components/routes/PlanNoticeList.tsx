@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { RoutePlanner } from '../../hooks/useRoutePlanner';
 import { Banner } from '../common/Banner';
-import type { RoutePlanner } from './useRoutePlanner';
 
 interface PlanNoticeListProps {
   planner: RoutePlanner;

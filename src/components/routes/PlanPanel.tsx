@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import type { RoutePlanner } from '../../hooks/useRoutePlanner';
+import { describePlan, formatHazardName } from '../../lib/planning/routeTexts';
 import { reverseDraft, type StopSlot } from '../../lib/routing/routeDraft';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -15,9 +18,6 @@ import { PlannedStepRow } from './PlannedStepRow';
 import { PlanNoticeList } from './PlanNoticeList';
 import { RouteOptionChips } from './RouteOptionChips';
 import { StopBar, StopList } from './RouteStops';
-import { describePlan, formatHazardName } from './routeTexts';
-import { useIsShortScreen } from './useIsShortScreen';
-import type { RoutePlanner } from './useRoutePlanner';
 
 interface PlanPanelProps {
   planner: RoutePlanner;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSettings } from '../../context/SettingsContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import type { Route } from '../../lib/cave/types';
+import { BROKEN_REASON_TEXTS, formatCostDuration } from '../../lib/planning/routeTexts';
 import type { CheckedRoute } from '../../lib/routing';
 import { formatLength } from '../../lib/units';
 import { SPACING, TOUCH_TARGET } from '../../styles/theme';
@@ -13,7 +14,6 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
-import { BROKEN_REASON_TEXTS, formatCostDuration } from './routeTexts';
 
 const NO_WAY_OUT_TEXT = 'No way out';
 

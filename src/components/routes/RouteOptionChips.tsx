@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import type { RoutePlanner } from '../../hooks/useRoutePlanner';
 import { SPACING } from '../../styles/theme';
 import { Chip } from '../common/Chip';
-import type { RoutePlanner } from './useRoutePlanner';
 
 export function RouteOptionChips({ planner }: { planner: RoutePlanner }): ReactElement {
   const { draft, setDraft } = planner;

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { RoutePlanner } from '../../hooks/useRoutePlanner';
 import {
   getNewViaSlot,
   listStopSlots,
@@ -20,7 +21,6 @@ import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 import { STOP_BADGE_SIZE_DP } from './StopBadge';
 import { StopButton } from './StopButton';
-import type { RoutePlanner } from './useRoutePlanner';
 
 const START: StopSlot = { role: 'start' };
 const END: StopSlot = { role: 'end' };

@@ -2,6 +2,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { Route } from '../../lib/cave/types';
 import { checkRoutes, type CaveGraph } from '../../lib/routing';
 import { SPACING } from '../../styles/theme';
@@ -9,7 +10,6 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ExpandablePanel } from './ExpandablePanel';
 import { RouteListItem, type RouteActions } from './RouteListItem';
-import { useIsShortScreen } from './useIsShortScreen';
 
 interface RoutesPanelProps extends RouteActions {
   routes: readonly Route[];

@@ -2,19 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { getStopSymbol } from '../../lib/planning/routeTexts';
 import type { StopSlot } from '../../lib/routing/routeDraft';
 import { RADII } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 
 export const STOP_BADGE_SIZE_DP = 28;
-
-/** Returns what the stop's badge and its pin on the map show: "A", "B" or a via number. */
-export function getStopSymbol(slot: StopSlot): string {
-  if (slot.role === 'via') {
-    return String(slot.index + 1);
-  }
-  return slot.role === 'start' ? 'A' : 'B';
-}
 
 export function StopBadge({ slot }: { slot: StopSlot }): ReactElement {
   const styles = useStyles();

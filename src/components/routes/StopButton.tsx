@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { getNodeName } from '../../lib/cave/names';
 import type { CaveNode } from '../../lib/cave/types';
+import { getStopName } from '../../lib/planning/routeTexts';
 import type { StopSlot } from '../../lib/routing/routeDraft';
 import { SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -18,19 +19,12 @@ interface StopButtonProps {
   onPress: (slot: StopSlot) => void;
 }
 
-function getSlotName(slot: StopSlot): string {
-  if (slot.role === 'via') {
-    return `Via point ${slot.index + 1}`;
-  }
-  return slot.role === 'start' ? 'Start' : 'End';
-}
-
 /** Shows one stop of the route, and opens the station list to change it. */
 export function StopButton({ slot, node, isCompact, onPress }: StopButtonProps): ReactElement {
   const text = node ? getNodeName(node) : `Choose ${slot.role}`;
   return (
     <Touchable
-      aria-label={node ? `${getSlotName(slot)}: ${text}` : text}
+      aria-label={node ? `${getStopName(slot)}: ${text}` : text}
       onPress={() => onPress(slot)}
       style={[styles.button, isCompact && styles.compact]}
     >

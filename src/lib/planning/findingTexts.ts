@@ -1,7 +1,7 @@
-import { getNodeName } from '../../lib/cave/names';
-import type { CaveNode } from '../../lib/cave/types';
-import type { MapFinding } from '../../lib/routing';
-import { formatCount } from '../../lib/units';
+import { getNodeName } from '../cave/names';
+import type { CaveNode } from '../cave/types';
+import type { MapFinding } from '../routing';
+import { formatCount } from '../units';
 
 interface FindingText {
   message: string;

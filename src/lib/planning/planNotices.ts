@@ -1,5 +1,5 @@
-import type { NoRouteCause, RouteOptions } from '../../lib/routing';
-import type { DraftPlan, FoundPlan } from '../../lib/routing/routeDraft';
+import type { NoRouteCause, RouteOptions } from '../routing';
+import type { DraftPlan, FoundPlan } from '../routing/routeDraft';
 
 export interface PlanNotice {
   tone: 'info' | 'warning' | 'danger';

@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { useCaveGraph } from '../../hooks/useCaveGraph';
-import type { CaveMap, CaveNode, Route } from '../../lib/cave/types';
-import { checkRoute } from '../../lib/routing';
+import type { CaveMap, CaveNode, Route } from '../lib/cave/types';
+import { listPlanNotices, type PlanNotice } from '../lib/planning/planNotices';
+import { BROKEN_REASON_TEXTS } from '../lib/planning/routeTexts';
+import { checkRoute } from '../lib/routing';
 import {
   EMPTY_DRAFT,
   getStopNodeId,
@@ -11,9 +12,8 @@ import {
   type DraftPlan,
   type RouteDraft,
   type StopSlot,
-} from '../../lib/routing/routeDraft';
-import { listPlanNotices, type PlanNotice } from './planNotices';
-import { BROKEN_REASON_TEXTS } from './routeTexts';
+} from '../lib/routing/routeDraft';
+import { useCaveGraph } from './useCaveGraph';
 
 export interface RoutePlanner {
   draft: RouteDraft;

@@ -1,11 +1,6 @@
-import {
-  estimateMinutes,
-  HAZARD_NAMES,
-  type BrokenReason,
-  type HazardSummary,
-} from '../../lib/routing';
-import type { DraftPlan, FoundPlan } from '../../lib/routing/routeDraft';
-import { formatCount, formatDuration, formatLength, type LengthUnit } from '../../lib/units';
+import { estimateMinutes, HAZARD_NAMES, type BrokenReason, type HazardSummary } from '../routing';
+import type { DraftPlan, FoundPlan, StopSlot } from '../routing/routeDraft';
+import { formatCount, formatDuration, formatLength, type LengthUnit } from '../units';
 
 export const BROKEN_REASON_TEXTS: Record<BrokenReason, string> = {
   missingNode: 'A station on it has been deleted.',
@@ -76,4 +71,19 @@ export function formatHazardLengths({ type, lengthsM }: HazardSummary, unit: Len
 export function suggestRouteName({ request, itinerary: { waypoints } }: FoundPlan): string {
   const endName = waypoints[waypoints.length - 1].name;
   return request.startNodeId === request.endNodeId ? `Round trip from ${endName}` : `To ${endName}`;
+}
+
+/** Returns what the stop's badge and its pin on the map show: "A", "B" or a via number. */
+export function getStopSymbol(slot: StopSlot): string {
+  if (slot.role === 'via') {
+    return String(slot.index + 1);
+  }
+  return slot.role === 'start' ? 'A' : 'B';
+}
+
+export function getStopName(slot: StopSlot): string {
+  if (slot.role === 'via') {
+    return `Via point ${slot.index + 1}`;
+  }
+  return slot.role === 'start' ? 'Start' : 'End';
 }

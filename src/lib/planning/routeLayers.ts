@@ -1,9 +1,9 @@
-import type { CaveMap } from '../../lib/cave/types';
-import { getPathPoints } from '../../lib/map/routeLayers';
-import type { MapLine, MapMarker } from '../../lib/map/types';
-import type { RoutePath } from '../../lib/routing';
-import { getStopNodeId, listStopSlots, type RouteDraft } from '../../lib/routing/routeDraft';
-import { getStopSymbol } from './StopBadge';
+import type { CaveMap } from '../cave/types';
+import { getPathPoints } from '../map/routeLayers';
+import type { MapLine, MapMarker } from '../map/types';
+import type { RoutePath } from '../routing';
+import { getStopNodeId, listStopSlots, type RouteDraft } from '../routing/routeDraft';
+import { getStopSymbol } from './routeTexts';
 
 export interface RouteLayers {
   lines: MapLine[];

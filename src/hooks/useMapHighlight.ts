@@ -1,10 +1,9 @@
-import { useMemo, useRef, useState, type RefObject } from 'react';
+import { useMemo, useState } from 'react';
 
-import type { CaveMap, CaveNode, Route } from '../../lib/cave/types';
-import { getPathPoints } from '../../lib/map/routeLayers';
-import { checkRoute, type CaveGraph } from '../../lib/routing';
-import type { CaveMapViewHandle } from '../map/types';
-import { buildRouteLayers, type RouteLayers } from './routeLayers';
+import type { CaveMap, CaveNode, Point, Route } from '../lib/cave/types';
+import { getPathPoints } from '../lib/map/routeLayers';
+import { buildRouteLayers, type RouteLayers } from '../lib/planning/routeLayers';
+import { checkRoute, type CaveGraph } from '../lib/routing';
 
 type Selection =
   | { type: 'route'; routeId: string }
@@ -12,18 +11,20 @@ type Selection =
   | { type: 'finding'; nodes: CaveNode[]; graph: CaveGraph };
 
 interface MapHighlight {
-  mapRef: RefObject<CaveMapViewHandle | null>;
   /** The route that is drawn, which is never a broken one. */
   routeId: string | null;
   layers: RouteLayers | null;
   toggleRoute(route: Route): void;
   showNodes(nodeIds: string[]): void;
-  clear(): void;
+  clearHighlight(): void;
 }
 
 /** Highlights one saved route or one finding of the map check, and zooms the map to it. */
-export function useMapHighlight(caveMap: CaveMap, graph: CaveGraph): MapHighlight {
-  const mapRef = useRef<CaveMapViewHandle>(null);
+export function useMapHighlight(
+  caveMap: CaveMap,
+  graph: CaveGraph,
+  zoomToPoints: (points: Point[]) => void,
+): MapHighlight {
   const [selection, setSelection] = useState<Selection | null>(null);
 
   const { routeId, layers } = useMemo((): Pick<MapHighlight, 'routeId' | 'layers'> => {
@@ -45,26 +46,26 @@ export function useMapHighlight(caveMap: CaveMap, graph: CaveGraph): MapHighligh
       : { routeId: null, layers: null };
   }, [caveMap, graph, selection]);
 
-  function clear(): void {
+  function clearHighlight(): void {
     setSelection(null);
-    mapRef.current?.zoomToPoints([]);
+    zoomToPoints([]);
   }
 
   function toggleRoute(route: Route): void {
     if (route.id === routeId) {
-      clear();
+      clearHighlight();
       return;
     }
     setSelection({ type: 'route', routeId: route.id });
-    mapRef.current?.zoomToPoints(getPathPoints(caveMap, route));
+    zoomToPoints(getPathPoints(caveMap, route));
   }
 
   function showNodes(nodeIds: string[]): void {
     const nodeIdSet = new Set(nodeIds);
     const nodes = caveMap.nodes.filter(node => nodeIdSet.has(node.id));
     setSelection({ type: 'finding', nodes, graph });
-    mapRef.current?.zoomToPoints(nodes);
+    zoomToPoints(nodes);
   }
 
-  return { mapRef, routeId, layers, toggleRoute, showNodes, clear };
+  return { routeId, layers, toggleRoute, showNodes, clearHighlight };
 }

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import type { StopPicker } from '../../hooks/useStopPicker';
+import type { CaveNode } from '../../lib/cave/types';
+import {
+  getStopNodeId,
+  setStop,
+  type RouteDraft,
+  type StopSlot,
+} from '../../lib/routing/routeDraft';
+import { StationPickerSheet } from '../map/StationPickerSheet';
+import { StationMenuSheet } from './StationMenuSheet';
+
+const LIST_TITLES: Record<StopSlot['role'], string> = {
+  start: 'Choose the start',
+  end: 'Choose the end',
+  via: 'Choose a via point',
+};
+
+interface StopSheetsProps {
+  nodes: CaveNode[];
+  draft: RouteDraft;
+  picker: StopPicker;
+  onListSelect: () => void;
+}
+
+/** Shows the sheet that `picker` has open. */
+export function StopSheets({
+  nodes,
+  draft,
+  picker,
+  onListSelect,
+}: StopSheetsProps): ReactElement | null {
+  const { sheet, applyDraft, selectNodes, closeSheet } = picker;
+  switch (sheet?.kind) {
+    case undefined:
+      return null;
+    case 'list':
+      return (
+        <StationPickerSheet
+          title={LIST_TITLES[sheet.slot.role]}
+          nodes={nodes}
+          selectedNodeId={getStopNodeId(draft, sheet.slot) ?? undefined}
+          onSelect={nodeId => {
+            applyDraft(setStop(draft, sheet.slot, nodeId));
+            onListSelect();
+          }}
+          onClose={closeSheet}
+        />
+      );
+    case 'chooser':
+      return (
+        <StationPickerSheet
+          title="Which station?"
+          nodes={sheet.nodes}
+          onSelect={nodeId => selectNodes([nodeId])}
+          onClose={closeSheet}
+        />
+      );
+    case 'menu':
+      return (
+        <StationMenuSheet
+          node={sheet.node}
+          draft={draft}
+          onChange={applyDraft}
+          onClose={closeSheet}
+        />
+      );
+  }
+}
