@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
-import type { Point } from '../lib/cave/types';
-import type { ReviewAction } from '../lib/suggestions';
+import type { ReviewAction, Seed } from '../lib/suggestions';
 import type { SurveyTracer, TracerProgress } from './useSurveyTracer';
 
 /** Traces the cave at `seed` and dispatches the outcome. Unmounting cancels it. */
 export function useSuggestRequest(
   tracer: SurveyTracer,
-  seed: Point,
+  seed: Seed,
   dispatch: (action: ReviewAction) => void,
 ): TracerProgress | null {
   const [progress, setProgress] = useState<TracerProgress | null>(null);
@@ -15,7 +14,7 @@ export function useSuggestRequest(
     const controller = new AbortController();
     const { signal } = controller;
     tracer
-      .suggestNetwork(seed, { signal, onProgress: setProgress })
+      .suggestNetwork(seed.point, seed.radiusPx, { signal, onProgress: setProgress })
       .then(
         (result): ReviewAction =>
           result.status === 'suggested'

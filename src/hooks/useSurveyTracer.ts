@@ -26,7 +26,7 @@ export interface TracerOptions {
 /** A call also rejects if the survey image cannot be decoded. */
 export interface SurveyTracer {
   followPassage(from: Point, to: Point, options: TracerOptions): Promise<FollowResult>;
-  suggestNetwork(seed: Point, options: TracerOptions): Promise<SuggestResult>;
+  suggestNetwork(seed: Point, tapRadiusPx: number, options: TracerOptions): Promise<SuggestResult>;
 }
 
 /** Reports each whole percent once, which bounds the number of renders. */
@@ -68,8 +68,10 @@ export function useSurveyTracer(cave: Cave): SurveyTracer {
     return {
       followPassage: (from, to, options) =>
         runTracer(options, (survey, tracing) => followPassage(survey, from, to, tracing)),
-      suggestNetwork: (seed, options) =>
-        runTracer(options, (survey, tracing) => suggestNetwork(survey, seed, tracing)),
+      suggestNetwork: (seed, tapRadiusPx, options) =>
+        runTracer(options, (survey, tracing) =>
+          suggestNetwork(survey, seed, { ...tracing, tapRadiusPx }),
+        ),
     };
   }, [cache, imageUri, imageWidth, imageHeight, metresPerPixel]);
 }

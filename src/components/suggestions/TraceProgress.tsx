@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSuggestRequest } from '../../hooks/useSuggestRequest';
 import type { SurveyTracer } from '../../hooks/useSurveyTracer';
-import type { Point } from '../../lib/cave/types';
+import type { Seed } from '../../lib/suggestions';
 import { Button } from '../common/Button';
 import { ProgressBar } from '../common/ProgressBar';
 import { PanelHeading } from './PanelHeading';
@@ -14,7 +14,7 @@ const PHASE_TEXTS = {
 
 interface TraceProgressProps extends Pick<ReviewProps, 'dispatch'> {
   tracer: SurveyTracer;
-  seed: Point;
+  seed: Seed;
 }
 
 /** Runs the tracer itself, so that a progress report renders nothing else. */

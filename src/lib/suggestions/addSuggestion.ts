@@ -1,16 +1,12 @@
-import {
-  getPointAlongPolyline,
-  measureDistancePx,
-  measurePolylinePx,
-  projectOntoPolyline,
-} from '../cave/geometry';
+import { measureDistancePx } from '../cave/geometry';
 import { indexById } from '../cave/indexById';
-import type { CaveMap, Point } from '../cave/types';
-import { addNodes, getPolyline } from '../editing';
+import type { CaveMap } from '../cave/types';
+import { addNodes } from '../editing';
 import type { SuggestedNetwork } from '../tracing';
 import { anchorNodes } from './anchorNodes';
 import { createReview } from './createReview';
 import { buildDraftMap, extractPieces, getSourcePieceId } from './draftMap';
+import { findDuplicateIds } from './findDuplicates';
 import {
   createPolylineGetter,
   getEndNodeIds,
@@ -20,31 +16,6 @@ import {
 } from './review';
 import { subtractKnownPassages } from './subtractKnownPassages';
 import type { Crossing, Piece, Review, ReviewNode } from './types';
-
-/**
- * Returns the pieces that link the two ends of a known passage which leaves the drawing, as a
- * straight line does. Both stand for one passage, and the piece would bypass the stored one's hazards.
- */
-function findDuplicates(
-  known: CaveMap,
-  pieces: Piece[],
-  suggestedLines: Point[][],
-  tolerancePx: number,
-): Piece[] {
-  const passagesByNodeId = groupByEndNode(known.passages);
-  return pieces.filter(piece =>
-    passagesByNodeId.get(piece.fromNodeId)?.some(passage => {
-      if (!getEndNodeIds(passage).includes(piece.toNodeId)) {
-        return false;
-      }
-      const points = getPolyline(known, passage);
-      const midpoint = getPointAlongPolyline(points, measurePolylinePx(points) / 2);
-      return suggestedLines.every(
-        line => projectOntoPolyline(line, midpoint).distancePx > tolerancePx,
-      );
-    }),
-  );
-}
 
 /** Returns the nodes of the draft map `known` that have one of `nodeIds` and are new to `review`. */
 function extractNodes(
@@ -110,10 +81,6 @@ export function addSuggestion(
   const nodes = [...review.nodes, ...extractNodes(caveMap, review, known, nodeIds)];
 
   const suggestedLines = suggestion.pieces.map(createPolylineGetter(suggestion));
-  const duplicates = findDuplicates(known, addedPieces, suggestedLines, tolerancePx);
-  return setDropped(
-    { nodes, pieces, crossings },
-    duplicates.map(piece => piece.id),
-    true,
-  );
+  const duplicateIds = findDuplicateIds({ known, added }, suggestedLines, tolerancePx);
+  return setDropped({ nodes, pieces, crossings }, duplicateIds, true);
 }

@@ -42,6 +42,6 @@ export function buildReviewMarkers({ caveMap, state }: Reviewer): MapMarker[] {
     .filter(({ id }) => (piecesByNodeId.get(id)?.length ?? 0) > 2)
     .map(({ id, x, y }): MapMarker => ({ id, x, y, kind: 'dot' }));
   const seeds: MapMarker[] =
-    step.kind === 'tracing' ? [{ id: 'seed', kind: 'crosshair', ...step.seed }] : [];
+    step.kind === 'tracing' ? [{ id: 'seed', kind: 'crosshair', ...step.seed.point }] : [];
   return [...dots, ...findCrossings(caveMap, review).map(buildCrossingMarker), ...seeds];
 }

@@ -6,7 +6,7 @@ import { formatCount } from '../units';
 import type { Acceptance } from './acceptForm';
 import { acceptPieces, answerCrossing } from './acceptPieces';
 import { addSuggestion } from './addSuggestion';
-import { findConnectedPieceIds, findCrossings, setDropped } from './review';
+import { findConnectedPieceIds, findCrossings, getKeptPieces, setDropped } from './review';
 import {
   getAcceptablePieces,
   getUnansweredCrossings,
@@ -31,6 +31,9 @@ export type ReviewAction =
   | { type: 'requestAccept' }
   | { type: 'accept'; acceptance: Acceptance }
   | { type: 'cancel' };
+
+/** On a whole sheet, a passage is narrower than a finger can aim. */
+const SEED_RADIUS_DP = 16;
 
 const TRACE_FAILURES = {
   noPassage: {
@@ -65,7 +68,8 @@ function askCrossings(reviewer: Reviewer, crossingIds: string[], isAccepting: bo
 function handleTap(reviewer: Reviewer, tap: MapTap): Reviewer {
   const { step, review, selectedIds } = reviewer.state;
   if (step.kind === 'seeding' && tap.isOnImage) {
-    return updateState(reviewer, { step: { kind: 'tracing', seed: tap.point } });
+    const seed = { point: tap.point, radiusPx: SEED_RADIUS_DP * tap.pixelsPerDp };
+    return updateState(reviewer, { step: { kind: 'tracing', seed } });
   }
   if (step.kind !== 'reviewing') {
     return reviewer;
@@ -88,9 +92,13 @@ function completeTrace(reviewer: Reviewer, network: SuggestedNetwork): Reviewer 
   const { caveMap, state } = reviewer;
   const tolerancePx = computeTolerancePx(caveMap.cave, network.halfWidthPx);
   const review = addSuggestion(caveMap, state.review, network, tolerancePx);
-  return review === state.review
-    ? updateState(reviewer, { step: { kind: 'seeding' }, notice: NOTHING_NEW })
-    : updateState(reviewer, { step: { kind: 'reviewing' }, review, selectedIds: [] });
+  const hasNewPieces = getKeptPieces(review).length > getKeptPieces(state.review).length;
+  return updateState(reviewer, {
+    review,
+    selectedIds: [],
+    step: { kind: review === state.review ? 'seeding' : 'reviewing' },
+    notice: hasNewPieces ? null : NOTHING_NEW,
+  });
 }
 
 /** Ends the review if the edit from `previousMap` left nothing to accept or to answer. */

@@ -2,10 +2,17 @@ import type { CaveMap, Point } from '../cave/types';
 import { EMPTY_REVIEW, findCrossings, getKeptPieces, isUnanswered } from './review';
 import type { Crossing, Piece, Review } from './types';
 
+/** The tap that a suggestion starts from. */
+export interface Seed {
+  point: Point;
+  /** How far the tap may have missed its passage. */
+  radiusPx: number;
+}
+
 export type ReviewStep =
   /** Waits for a tap inside the cave. */
   | { kind: 'seeding' }
-  | { kind: 'tracing'; seed: Point }
+  | { kind: 'tracing'; seed: Seed }
   | { kind: 'reviewing' }
   /** Asks about `crossingIds[index]`. If `isAccepting`, the last answer opens the accept sheet. */
   | { kind: 'asking'; crossingIds: string[]; index: number; isAccepting: boolean }

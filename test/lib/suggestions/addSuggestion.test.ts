@@ -80,6 +80,14 @@ test('a piece that doubles a passage traced as a straight line starts dropped', 
   expect(startReview(curve, TRACED).review.pieces).toMatchObject([{ isDropped: true }]);
 });
 
+test('a second line within the width of a traced passage starts dropped', () => {
+  const braid = buildNetwork({ west: [100, 500], east: [900, 500] }, [
+    ['west', 'east'],
+    ['east', 'west', buildPoints([870, 520], [130, 520])],
+  ]);
+  expect(startReview(braid, TRACED).review.pieces).toMatchObject([{ isDropped: true }]);
+});
+
 test('a real loop beside a traced passage is suggested', () => {
   const oxbow = buildNetwork({ west: [100, 500], east: [900, 500] }, [
     ['west', 'east'],

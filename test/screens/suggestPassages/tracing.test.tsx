@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { MAX_NODE_COUNT } from '../../../src/lib/cave/limits';
 import { buildNode } from '../../support/caveBuilders';
-import { tapMap, tapMapQuickly } from '../../support/mapGestures';
+import { layOutMap, tapMap, tapMapQuickly } from '../../support/mapGestures';
 import { pressControl } from '../../support/renderApp';
 import {
   BLANK_PAPER,
@@ -16,6 +16,13 @@ jest.useFakeTimers();
 
 test('one tap suggests the connected passages', async () => {
   await openReview();
+  expect(screen.getByText(/^6 pieces suggested/)).toBeOnTheScreen();
+});
+
+test('a tap that just misses a passage on a small map still finds it', async () => {
+  await openSuggestions();
+  await layOutMap({ width: 300, height: 324 });
+  await traceFrom({ x: ON_MAIN_PASSAGE.x, y: ON_MAIN_PASSAGE.y - 30 });
   expect(screen.getByText(/^6 pieces suggested/)).toBeOnTheScreen();
 });
 
