@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { SaveFailureBanner } from '../cave/SaveFailureBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SheetCloseContext } from './SheetCloseContext';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The body. It extends under the home indicator; <Panel> and <ScreenFooter> clear it. */
@@ -17,15 +18,18 @@ export function Screen({ children, ...headerProps }: ScreenProps): ReactElement 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const sheetCloseRef = useRef<() => void>(null);
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
-      <View style={{ paddingTop: insets.top }}>
-        <ScreenHeader {...headerProps} />
-        <SaveFailureBanner />
-      </View>
-      <View style={styles.body}>{children}</View>
+      <SheetCloseContext value={sheetCloseRef}>
+        <View style={{ paddingTop: insets.top }}>
+          <ScreenHeader {...headerProps} />
+          <SaveFailureBanner />
+        </View>
+        <View style={styles.body}>{children}</View>
+      </SheetCloseContext>
     </KeyboardAvoidingView>
   );
 }

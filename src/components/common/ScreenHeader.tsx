@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useSheetCloseRef } from './SheetCloseContext';
 
 /** The longest title that fits beside the Escape button on a 360 dp screen. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 15;
@@ -17,7 +18,7 @@ export interface ScreenHeaderProps {
   backButton?: 'back' | 'close' | 'none';
   /** The back button's accessibility label. */
   backLabel?: string;
-  /** Defaults to going back in the navigation stack. */
+  /** Defaults to going back in the navigation stack. An open sheet takes the press instead. */
   onBack?: () => void;
   /** Controls at the top right, such as <EscapeButton>. */
   actions?: ReactNode;
@@ -34,6 +35,13 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const hasBackButton = backButton !== 'none';
   const isTitleCompact = Boolean(actions) && title.length > MAX_FULL_SIZE_TITLE_LENGTH;
+  const sheetCloseRef = useSheetCloseRef();
+
+  function handleBack(): void {
+    const goBack = sheetCloseRef.current ?? onBack ?? navigation.goBack;
+    goBack();
+  }
+
   return (
     <View style={[styles.header, !hasBackButton && styles.withoutBackButton]}>
       {hasBackButton && (
@@ -42,7 +50,7 @@ export function ScreenHeader({
           label={backLabel}
           variant="plain"
           size="large"
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={handleBack}
         />
       )}
       <View style={styles.titles}>

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -9,11 +9,12 @@ import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconButton } from './IconButton';
 import { Panel } from './Panel';
+import { useSheetCloseRef } from './SheetCloseContext';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Makes the scrim, the close button and Android's Back ask before they call `onClose`. */
+  /** Makes the scrim, the close button and both back buttons ask before they call `onClose`. */
   hasUnsavedInput?: boolean;
   /** Set when `children` is a virtualised list. The sheet then takes all available height. */
   hasOwnList?: boolean;
@@ -45,6 +46,7 @@ export function Sheet({
     }
   }
   useBackButton(requestClose);
+  useImperativeHandle(useSheetCloseRef(), () => requestClose);
 
   return (
     <View
