@@ -15,7 +15,7 @@ import {
   setDropped,
 } from './review';
 import { subtractKnownPassages } from './subtractKnownPassages';
-import type { Crossing, Piece, Review, ReviewNode } from './types';
+import type { Crossing, Review, ReviewNode } from './types';
 
 /** Returns the nodes of the draft map `known` that have one of `nodeIds` and are new to `review`. */
 function extractNodes(
