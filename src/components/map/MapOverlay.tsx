@@ -49,6 +49,6 @@ export const MapOverlay = memo(function StillMap({
 });
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: MAP_COLORS.paper },
-  survey: { position: 'absolute', left: 0, top: 0 },
+  frame: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: MAP_COLORS.margin },
+  survey: { position: 'absolute', left: 0, top: 0, backgroundColor: MAP_COLORS.paper },
 });
