@@ -68,6 +68,10 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
   }
 
   function saveAndNavigate(foundPlan: FoundPlan, name: string): void {
+    // The first of two quick presses has already left this screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const identity = {
       id: savedRoute?.id ?? createId(),
       caveId: cave.id,

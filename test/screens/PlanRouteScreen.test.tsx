@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCaveMap, buildNode, buildPassage, buildRoute } from '../support/caveBuilders';
 import { tapMap } from '../support/mapGestures';
@@ -177,6 +177,18 @@ describe('saving', () => {
         estMinutes: 6,
       },
     ]);
+  });
+
+  test('stores one route after a double press', async () => {
+    const app = await openPlanner(LOOP_CAVE, 'Entrance', 'Pool');
+    await pressControl('Save route');
+    const button = screen.getByLabelText('Save and navigate');
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(await app.readSavedRoutes()).toHaveLength(1);
   });
 
   test('opens Navigate directly above the overview', async () => {
