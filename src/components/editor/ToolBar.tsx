@@ -44,7 +44,13 @@ export const ToolBar = memo(function ToolButtons({
             style={[styles.tool, isSelected && styles.selected]}
           >
             <Icon icon={icon} color={color} size={20} />
-            <AppText variant="captionBold" color={color} align="center" numberOfLines={2}>
+            <AppText
+              variant={isSelected ? 'captionBold' : 'caption'}
+              color={color}
+              align="center"
+              numberOfLines={2}
+              style={styles.label}
+            >
               {label}
             </AppText>
           </Touchable>
@@ -55,17 +61,16 @@ export const ToolBar = memo(function ToolButtons({
 });
 
 const useStyles = createStyleHook(({ colors }) => ({
-  bar: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  bar: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
   tool: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    flexShrink: 1,
-    minWidth: 64,
     minHeight: TOUCH_TARGET.large,
-    padding: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.card,
   },
+  label: { fontSize: 13, lineHeight: 17 },
   selected: { backgroundColor: colors.accent },
 }));
