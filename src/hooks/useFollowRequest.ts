@@ -6,7 +6,7 @@ import type { DispatchEditorAction } from './useMapEditor';
 import { useSurveyTracer, type TracerProgress } from './useSurveyTracer';
 
 const DECLINE_MESSAGES: Record<DeclineReason, string> = {
-  notInPassage: 'Couldn’t find a passage here. The line is straight.',
+  notInPassage: 'Couldn’t find a passage here, so the line is straight. Zoom in and tap inside it.',
   notConnected: 'Couldn’t find a way between these. The line is straight.',
 };
 const FAILURE_MESSAGE = 'Couldn’t read the survey. The line is straight.';

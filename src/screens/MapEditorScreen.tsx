@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { CaveMapGate } from '../components/cave/CaveMapGate';
+import { BackButtonListener } from '../components/common/BackButtonListener';
 import { EscapeButton } from '../components/common/EscapeButton';
 import { Screen } from '../components/common/Screen';
 import { EditorMap } from '../components/editor/EditorMap';
@@ -17,13 +18,20 @@ const SAVE_STATUS_TEXTS = { saved: 'Saved', saving: 'Saving…', failed: 'Not sa
 
 type MapEditorScreenProps = ScreenProps<'MapEditor'>;
 
+interface EditorFrameProps {
+  caveId: string;
+  onBack: () => void;
+  children: ReactNode;
+}
+
 /** Separate from the editor, so that a change of save status does not render the map. */
-function EditorFrame({ caveId, children }: { caveId: string; children: ReactNode }): ReactElement {
+function EditorFrame({ caveId, onBack, children }: EditorFrameProps): ReactElement {
   const { status } = useSaveStatus();
   return (
     <Screen
       title={TITLE}
       subtitle={SAVE_STATUS_TEXTS[status]}
+      onBack={onBack}
       actions={<EscapeButton caveId={caveId} />}
     >
       {children}
@@ -39,7 +47,10 @@ function MapEditor({
   const { caveId } = route.params;
   const [editor, dispatch] = useMapEditor(store);
   const mapRef = useRef<CaveMapViewHandle>(null);
-  const isFinished = editor.state.isFinishing && editor.state.followQueue.length === 0;
+  const { followQueue, pendingExit, sheet } = editor.state;
+  const isFollowing = followQueue.length > 0;
+  const exit = isFollowing ? null : pendingExit;
+  const requestBack = (): void => dispatch({ type: 'leave', exit: 'back' });
 
   function focusNodes(nodeIds: readonly string[]): void {
     const focusedIds = new Set(nodeIds);
@@ -47,17 +58,20 @@ function MapEditor({
   }
 
   useEffect(() => {
-    if (isFinished) {
+    if (exit === 'back') {
+      navigation.goBack();
+    } else if (exit === 'done') {
       // Replaces this screen if the overview is not already in the stack.
       navigation.popTo('CaveOverview', { caveId });
     }
-  }, [isFinished, navigation, caveId]);
+  }, [exit, navigation, caveId]);
 
   // Another screen can edit the map, and the notice's Straighten would then discard that edit.
   useFocusEffect(useCallback(() => () => dispatch({ type: 'clearNotice' }), [dispatch]));
 
   return (
-    <EditorFrame caveId={caveId}>
+    <EditorFrame caveId={caveId} onBack={requestBack}>
+      {isFollowing && !sheet && <BackButtonListener onPress={requestBack} />}
       <EditorMap
         editor={editor}
         dispatch={dispatch}

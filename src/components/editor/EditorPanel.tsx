@@ -42,7 +42,7 @@ function ContextButton({ editor, dispatch }: EditorProps): ReactElement | null {
 }
 
 export function EditorPanel({ editor, dispatch }: EditorProps): ReactElement {
-  const { tool, isFinishing } = editor.state;
+  const { tool, pendingExit } = editor.state;
   return (
     <Panel style={styles.panel}>
       <View style={styles.hintRow}>
@@ -53,8 +53,8 @@ export function EditorPanel({ editor, dispatch }: EditorProps): ReactElement {
         <Button
           label="Done"
           size="regular"
-          isBusy={isFinishing}
-          onPress={() => dispatch({ type: 'finish' })}
+          isBusy={pendingExit !== null}
+          onPress={() => dispatch({ type: 'leave', exit: 'done' })}
         />
       </View>
       <ToolOptions editor={editor} dispatch={dispatch} />

@@ -2,7 +2,7 @@ import { measureDistancePx } from '../cave/geometry';
 import type { Cave, CaveMap, Point } from '../cave/types';
 import { mergeOverlaps } from './mergeOverlaps';
 import { setBendPoints } from './passages';
-import { getEndNodes } from './records';
+import { getEndNodes, getRecord } from './records';
 
 /** A passage that is saved as a straight line and waits for the tracer. */
 export interface FollowRequest {
@@ -25,6 +25,11 @@ const MAX_TOLERANCE_PER_IMAGE_EDGE = 0.01;
 export function computeTolerancePx({ imageWidth, imageHeight }: Cave, halfWidthPx: number): number {
   const maxTolerancePx = MAX_TOLERANCE_PER_IMAGE_EDGE * Math.max(imageWidth, imageHeight);
   return Math.max(MIN_TOLERANCE_PX, Math.min(halfWidthPx, maxTolerancePx));
+}
+
+export function createFollowRequest(caveMap: CaveMap, passageId: string): FollowRequest {
+  const [start, end] = getEndNodes(caveMap, getRecord(caveMap.passages, passageId));
+  return { passageId, start, end };
 }
 
 /** False once the passage has been deleted, split, bent, moved or given a typed length. */

@@ -21,6 +21,8 @@ const SURVEY_PIXELS = drawSurveyPixels(IMAGE_EDGE_PX, [
   [FORK, SIDE_END],
 ]);
 
+type EditorApp = Awaited<ReturnType<typeof openEditor>>;
+
 async function openForFollowing() {
   const size = { imageWidth: IMAGE_EDGE_PX, imageHeight: IMAGE_EDGE_PX };
   const cave = buildCave({ ...size, metresPerPixel: METRES_PER_PIXEL });
@@ -79,7 +81,7 @@ test('a declined line stays straight and says so', async () => {
   const app = await openForFollowing();
   await tapMapQuickly([ENTRANCE, BLANK_PAPER]);
   await finishFollowing();
-  expect(screen.getByText(/^Couldn’t find .* The line is straight\.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Couldn’t find .*line is straight/)).toBeOnTheScreen();
   expect((await app.readSavedMap()).passages).toMatchObject([{ bendPoints: [] }]);
 });
 
@@ -98,6 +100,26 @@ test('Done waits for the lines that are being followed', async () => {
   await finishFollowing();
   expect(app.getScreenName()).toBe('CaveOverview');
   expect((await app.readSavedMap()).passages[0].bendPoints).not.toEqual([]);
+});
+
+test.each<[string, (app: EditorApp) => Promise<void>]>([
+  ['the header’s Back', () => pressControl('Go back')],
+  ['Android’s Back', app => app.pressBackButton()],
+])('%s waits for the lines that are being followed', async (_, pressBack) => {
+  const app = await openForFollowing();
+  await tapMapQuickly([ENTRANCE, FAR_END]);
+  await pressBack(app);
+  await finishFollowing();
+  expect(app.getScreenName()).toBe('CaveList');
+  expect((await app.readSavedMap()).passages[0].bendPoints).not.toEqual([]);
+});
+
+test('a line left straight keeps the editor open after Back', async () => {
+  const app = await openForFollowing();
+  await tapMapQuickly([ENTRANCE, BLANK_PAPER]);
+  await app.pressBackButton();
+  await finishFollowing();
+  expect(app.getScreenName()).toBe('MapEditor');
 });
 
 test('an unreadable survey leaves the line straight, and the next line tries again', async () => {

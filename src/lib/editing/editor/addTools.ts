@@ -1,6 +1,7 @@
 import type { CaveMap } from '../../cave/types';
 import { createId } from '../../createId';
 import { convertNodeToBend } from '../bends';
+import { createFollowRequest } from '../followLine';
 import { addNode } from '../nodes';
 import { addPassage } from '../passages';
 import { getAttachedPassages, getRecord, isAttached } from '../records';
@@ -63,11 +64,7 @@ function extendChain(
   const linked = addPassage(withNode, { id: passageId, ...ends, ...state.style, overrideLengthM });
   const isPitch = state.style.type === 'pitch';
   const vertexKind = target.kind === 'empty' && !isPitch ? state.vertexKind : 'station';
-  const request = {
-    passageId,
-    start: getRecord(linked.nodes, ends.fromNodeId),
-    end: getRecord(linked.nodes, ends.toNodeId),
-  };
+  const request = createFollowRequest(linked, passageId);
   return {
     caveMap: chainEnd.vertexKind === 'bend' ? convertNodeToBend(linked, chainEnd.nodeId) : linked,
     state: {

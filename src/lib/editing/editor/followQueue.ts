@@ -1,5 +1,6 @@
 import type { CaveMap } from '../../cave/types';
-import { isAwaitingFollow, type FollowRequest } from '../followLine';
+import { createFollowRequest, isAwaitingFollow, type FollowRequest } from '../followLine';
+import { getAttachedPassages, getRecord } from '../records';
 import { updateState } from './state';
 import type { Editor, Notice } from './types';
 
@@ -19,7 +20,7 @@ function leaveStraight(editor: Editor, requests: FollowRequest[], message: strin
   return updateState(editor, {
     unfollowedPassageIds: [...editor.state.unfollowedPassageIds, ...passageIds],
     notice: { tone: 'warning', message, action: { kind: 'adjust', passageId: passageIds[0] } },
-    isFinishing: false,
+    pendingExit: null,
   });
 }
 
@@ -32,6 +33,38 @@ export function cancelFollow(editor: Editor): Editor {
   const subject = followQueue.length === 1 ? 'The line is' : 'The lines are';
   const message = `Stopped following. ${subject} straight.`;
   return leaveStraight(updateState(editor, { followQueue: [] }), followQueue, message);
+}
+
+/** Returns requests for what an edit from `before` to `after` has made of a waiting line. */
+function listReplacementRequests(
+  before: CaveMap,
+  after: CaveMap,
+  request: FollowRequest,
+): FollowRequest[] {
+  const edited = after.passages.find(({ id }) => id === request.passageId);
+  if (!edited || !isAwaitingFollow(before, request) || isAwaitingFollow(after, request)) {
+    return [];
+  }
+  const isSplit = !before.nodes.some(({ id }) => id === edited.toNodeId);
+  const { toNodeId } = getRecord(before.passages, request.passageId);
+  const secondPart = isSplit
+    ? getAttachedPassages(after, toNodeId).find(part => part.fromNodeId === edited.toNodeId)
+    : undefined;
+  return (secondPart ? [edited, secondPart] : [edited])
+    .map(({ id }) => createFollowRequest(after, id))
+    .filter(replacement => isAwaitingFollow(after, replacement));
+}
+
+/**
+ * Queues again each waiting line that the edit of `before` moved, reversed or split, which would
+ * otherwise stay straight without a notice. The old request stays, for the undo history.
+ */
+export function requeueEditedLines(before: CaveMap, editor: Editor): Editor {
+  const followQueue = editor.state.followQueue.flatMap(request => [
+    request,
+    ...listReplacementRequests(before, editor.caveMap, request),
+  ]);
+  return updateState(editor, { followQueue });
 }
 
 /** Records that `followLine` has turned `straightMap` into `editor.caveMap`. */

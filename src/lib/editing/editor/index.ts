@@ -1,4 +1,5 @@
 export { describeDeletion } from './deleteTool';
+export { buildEditorLayers } from './layers';
 export { reduceEditor } from './reduceEditor';
 export {
   createEditorState,
@@ -7,5 +8,5 @@ export {
   getSelectedPassages,
   isFollowActive,
 } from './state';
+export { describeTarget, formatPassageEnds, getEditorHint } from './texts';
 export type * from './types';
-export { buildEditorLayers, describeTarget, formatPassageEnds, getEditorHint } from './view';

@@ -10,7 +10,7 @@ import { drawPitch, drawToTarget, pinChainEnd, placeStation } from './addTools';
 import { applyWithRouteCheck } from './brokenRoutes';
 import { confirmDeletion, requestDeletion } from './deleteTool';
 import { applyDrag, deleteTappedBend, editTarget } from './editTool';
-import { cancelFollow, completeFollow, declineFollow } from './followQueue';
+import { cancelFollow, completeFollow, declineFollow, requeueEditedLines } from './followQueue';
 import {
   EMPTY_SELECTION,
   getSelectedPassages,
@@ -26,6 +26,22 @@ type UserAction = Exclude<
   EditorAction,
   { type: 'completeFollow' | 'declineFollow' | 'clearNotice' }
 >;
+
+/** Each of these closes the sheet that sent it. */
+const SHEET_ACTION_TYPES: readonly EditorAction['type'][] = [
+  'chooseTarget',
+  'drawPitch',
+  'saveNode',
+  'convertNodeToBend',
+  'savePassage',
+  'restyleSelection',
+  'confirmDeletion',
+];
+
+/** The second of two quick presses must neither dismiss a new sheet nor submit a closed one again. */
+function isRepeatedPress({ state }: Editor, { type }: EditorAction): boolean {
+  return state.sheet ? type === 'tap' : SHEET_ACTION_TYPES.includes(type);
+}
 
 function applyTool(editor: Editor, target: TapTarget): Editor {
   const { tool, editMode } = editor.state;
@@ -125,8 +141,8 @@ function reduceUserAction(editor: Editor, action: UserAction): Editor {
       return updateState(editor, { sheet: action.sheet });
     case 'clearSelection':
       return updateState(editor, deselected);
-    case 'finish':
-      return updateState(editor, { isFinishing: true });
+    case 'leave':
+      return updateState(editor, { pendingExit: action.exit });
   }
 }
 
@@ -139,15 +155,14 @@ export function reduceEditor(editor: Editor, action: EditorAction): Editor {
     return declineFollow(editor, action.request, action.message);
   }
   if (action.type === 'clearNotice') {
-    return updateState(editor, { notice: null, isFinishing: false });
+    return updateState(editor, { notice: null, pendingExit: null });
   }
-  if (action.type === 'tap' && editor.state.sheet) {
-    // The second of two quick taps must not dismiss the question that the first one raised.
+  if (isRepeatedPress(editor, action)) {
     return editor;
   }
-  const cleared = updateState(editor, { sheet: null, notice: null, isFinishing: false });
+  const cleared = updateState(editor, { sheet: null, notice: null, pendingExit: null });
   try {
-    return reduceUserAction(cleared, action);
+    return requeueEditedLines(editor.caveMap, reduceUserAction(cleared, action));
   } catch (error) {
     if (error instanceof CapacityError) {
       return updateState(cleared, { notice: { tone: 'warning', message: error.message } });

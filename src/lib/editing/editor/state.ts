@@ -16,7 +16,7 @@ export function createEditorState(caveMap: CaveMap): EditorState {
     selection: EMPTY_SELECTION,
     sheet: null,
     notice: null,
-    isFinishing: false,
+    pendingExit: null,
   };
 }
 

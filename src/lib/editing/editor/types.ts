@@ -54,6 +54,9 @@ export interface Notice {
   action?: NoticeAction;
 }
 
+/** Done opens the overview, and Back the previous screen. */
+export type EditorExit = 'done' | 'back';
+
 export interface EditorState {
   tool: Tool;
   editMode: EditMode;
@@ -67,8 +70,8 @@ export interface EditorState {
   selection: Selection;
   sheet: EditorSheet | null;
   notice: Notice | null;
-  /** Done was pressed; the screen closes once `followQueue` is empty. */
-  isFinishing: boolean;
+  /** The screen closes this way once `followQueue` is empty. */
+  pendingExit: EditorExit | null;
 }
 
 /** The input and the output of every editor action. */
@@ -103,4 +106,4 @@ export type EditorAction =
   | { type: 'setSheet'; sheet: EditorSheet | null }
   | { type: 'clearSelection' }
   | { type: 'clearNotice' }
-  | { type: 'finish' };
+  | { type: 'leave'; exit: EditorExit };

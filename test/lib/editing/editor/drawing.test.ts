@@ -6,6 +6,7 @@ import {
   type Editor,
   type EditorAction,
 } from '../../../../src/lib/editing/editor';
+import { isAwaitingFollow } from '../../../../src/lib/editing/followLine';
 import { buildDrawnCave, buildPoints } from '../drawnCave';
 import { applyInputs, createEditor } from './editorDriver';
 
@@ -20,6 +21,12 @@ const USE_PITCH: EditorAction = { type: 'setStyle', changes: { type: 'pitch' } }
 
 function countRecords({ caveMap }: Editor): { nodeCount: number; passageCount: number } {
   return { nodeCount: caveMap.nodes.length, passageCount: caveMap.passages.length };
+}
+
+function listAwaitingPassageIds({ caveMap, state }: Editor): string[] {
+  return state.followQueue
+    .filter(request => isAwaitingFollow(caveMap, request))
+    .map(request => request.passageId);
 }
 
 describe('a chain of stations', () => {
@@ -130,7 +137,7 @@ describe('pitches', () => {
 
   test('a pitch to the last station itself ends in a station stacked on it', () => {
     const target = { kind: 'node', nodeId: atTop.caveMap.nodes[0].id } as const;
-    const { caveMap } = applyInputs(atTop, { type: 'drawPitch', target, lengthM: 25 });
+    const { caveMap } = applyInputs(atTop, [100, 100], { type: 'drawPitch', target, lengthM: 25 });
     expect(caveMap.nodes).toMatchObject(buildPoints([100, 100], [100, 100]));
     expect(caveMap.passages).toMatchObject([{ type: 'pitch', lengthM: 25 }]);
   });
@@ -153,6 +160,18 @@ describe('the follow queue', () => {
     expect(followLine(caveMap, first, line)).toBe(caveMap);
   });
 
+  test('a line whose station moves while it waits is queued again', () => {
+    const target = { kind: 'node', nodeId: queued.caveMap.nodes[1].id } as const;
+    const editor = applyInputs(queued, { type: 'drag', target, point: { x: 200, y: 90 } });
+    expect(listAwaitingPassageIds(editor)).toEqual([first.passageId, second.passageId]);
+  });
+
+  test('both parts of a line that is split while it waits are queued', () => {
+    const editor = applyInputs(queued, { type: 'selectTool', tool: 'addStation' }, [100, 0]);
+    const [firstPart, otherLine, secondPart] = editor.caveMap.passages.map(({ id }) => id);
+    expect(listAwaitingPassageIds(editor)).toEqual([firstPart, secondPart, otherLine]);
+  });
+
   test('a later success does not hide that a line was left straight', () => {
     const declined = applyInputs(queued, { type: 'declineFollow', request: first, message: 'No' });
     const { state } = applyInputs(
@@ -169,6 +188,7 @@ describe('the follow queue', () => {
 
   test('a line left straight keeps the editor open after Done', () => {
     const decline: EditorAction = { type: 'declineFollow', request: first, message: 'No' };
-    expect(applyInputs(queued, { type: 'finish' }, decline).state.isFinishing).toBe(false);
+    const { state } = applyInputs(queued, { type: 'leave', exit: 'done' }, decline);
+    expect(state.pendingExit).toBeNull();
   });
 });
