@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { Palette } from '../../styles/palettes';
-import { RADII, SPACING, TOUCH_TARGET, type ControlSize } from '../../styles/theme';
+import { MAX_FONT_SCALE, RADII, SPACING, TOUCH_TARGET, type ControlSize } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { Touchable } from './Touchable';
@@ -79,6 +79,8 @@ export function Button({
         color={content}
         align="center"
         numberOfLines={2}
+        // A wider Escape button would cut off the title beside it.
+        maxFontSizeMultiplier={variant === 'escape' ? 1 : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}
