@@ -124,8 +124,11 @@ test('a password-protected PDF is named as such', async ({ page }) => {
   await expect(page.getByText('That PDF is password-protected')).toBeVisible();
 });
 
-test('a truncated image is named as damaged', async ({ page }) => {
-  await chooseSurveyFile(page, { name: 'cut.png', buffer: (await createPng()).subarray(0, 2000) });
+for (const format of ['png', 'jpeg'] as const) {
+  test(`a truncated ${format} is named as damaged`, async ({ page }) => {
+    const buffer = await drawTestSurvey(SMALL_SIZE).toFormat(format).toBuffer();
+    await chooseSurveyFile(page, { name: `cut.${format}`, buffer: buffer.subarray(0, 2000) });
 
-  await expect(page.getByText('That file is damaged')).toBeVisible();
-});
+    await expect(page.getByText('That file is damaged')).toBeVisible();
+  });
+}

@@ -1,9 +1,5 @@
 import { convertToRadians } from '../../src/lib/angles';
-import {
-  FILE_HEAD_BYTE_COUNT,
-  FILE_TAIL_BYTE_COUNT,
-  type OutputFormat,
-} from '../../src/lib/import/fileFormat';
+import type { OutputFormat } from '../../src/lib/import/fileFormat';
 import { ImportError } from '../../src/lib/import/ImportError';
 import { reduceSize, rotateSize } from '../../src/lib/import/sizes';
 import type { ImageFile, ImageService, PickedFile } from '../../src/services/images';
@@ -53,12 +49,11 @@ export function createImageService(simulator: Simulator, files: BrowserFileStore
 
     pickFromFiles: () => pickFile('image/*,application/pdf'),
 
-    async readFileInfo(uri) {
+    async openByteReader(uri) {
       const blob = await readBlob(uri);
       return {
         sizeBytes: blob.size,
-        head: await readLatin1(blob.slice(0, FILE_HEAD_BYTE_COUNT)),
-        tail: await readLatin1(blob.slice(-FILE_TAIL_BYTE_COUNT)),
+        readBytes: (offset, byteCount) => readLatin1(blob.slice(offset, offset + byteCount)),
       };
     },
 

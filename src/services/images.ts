@@ -1,5 +1,6 @@
-import type { FileInfo, OutputFormat } from '../lib/import/fileFormat';
+import type { OutputFormat } from '../lib/import/fileFormat';
 import type { Rect, RotationDeg } from '../lib/import/sizes';
+import type { ByteReader } from '../lib/import/truncation';
 import type { Size } from '../lib/map/types';
 
 /** Row-major pixels, four bytes each in RGBA order, composited on white. */
@@ -33,7 +34,7 @@ export interface ImageService {
   pickFromLibrary(): Promise<PickedFile | null>;
   /** Resolves to null if the user cancels. May reject with an ImportError. */
   pickFromFiles(): Promise<PickedFile | null>;
-  readFileInfo(uri: string): Promise<FileInfo>;
+  openByteReader(uri: string): Promise<ByteReader>;
   /** Returns the upright size without decoding the pixels. */
   readImageSize(uri: string): Promise<Size>;
   /** Scales down to at most `maxEdgePx` on each edge. Never enlarges. PNG keeps transparency. */

@@ -1,6 +1,7 @@
 import type { OutputFormat, SurveyFormat } from '../../src/lib/import/fileFormat';
 import { ImportError } from '../../src/lib/import/ImportError';
 import { reduceSize, rotateSize, scaleToLongEdge } from '../../src/lib/import/sizes';
+import type { ByteReader } from '../../src/lib/import/truncation';
 import type { Size } from '../../src/lib/map/types';
 import type {
   ImageFile,
@@ -17,7 +18,7 @@ export interface FakeFile extends Size {
   name?: string;
   sizeBytes?: number;
   isCorrupt?: boolean;
-  /** Applies to a PNG, which still decodes, as on Android. */
+  /** Applies to a PNG or a JPEG, which still decodes, as on Android. */
   isTruncated?: boolean;
   isLocked?: boolean;
   pageCount?: number;
@@ -27,7 +28,7 @@ export interface FakeFile extends Size {
 }
 
 const SIGNATURES: Record<FakeFile['format'], string> = {
-  jpeg: '\xFF\xD8\xFF\xE0',
+  jpeg: '\xFF\xD8\xFF\xDA',
   png: '\x89PNG\r\n',
   webp: 'RIFF\0\0\0\0WEBP',
   heic: '\0\0\0\x18ftypheic',
@@ -35,7 +36,15 @@ const SIGNATURES: Record<FakeFile['format'], string> = {
   text: 'Trip report',
 };
 
-const PNG_END_CHUNK = '\0\0\0\0IEND';
+/** The ends of a PNG and of a JPEG. */
+const END_MARKERS = '\0\0\0\0IEND\xFF\xD9';
+
+export function createByteReader(bytes: string): ByteReader {
+  return {
+    sizeBytes: bytes.length,
+    readBytes: async (offset, byteCount) => bytes.slice(offset, offset + byteCount),
+  };
+}
 
 export class FakeImageService implements ImageService {
   /** What the user does in the next picker: chooses a file, cancels (null) or meets an error. */
@@ -72,9 +81,10 @@ export class FakeImageService implements ImageService {
     return pick && { uri: this.writeTemporaryFile(pick).uri, name: pick.name ?? null };
   }
 
-  async readFileInfo(uri: string) {
-    const { sizeBytes = 1e6, format, isTruncated } = this.readFile(uri);
-    return { sizeBytes, head: SIGNATURES[format], tail: isTruncated ? '' : PNG_END_CHUNK };
+  async openByteReader(uri: string) {
+    const { format, isTruncated, ...file } = this.readFile(uri);
+    const bytes = SIGNATURES[format] + (isTruncated ? '' : END_MARKERS);
+    return { ...createByteReader(bytes), sizeBytes: file.sizeBytes ?? bytes.length };
   }
 
   async readImageSize(uri: string) {

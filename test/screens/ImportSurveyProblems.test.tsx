@@ -18,6 +18,7 @@ describe('a file that cannot be imported', () => {
     ['That file is damaged', { ...PHOTO, width: 0, height: 0 }],
     ['That file is damaged', { ...PHOTO, format: 'pdf', isCorrupt: true }],
     ['That file is damaged', { ...PHOTO, format: 'png', isTruncated: true }],
+    ['That file is damaged', { ...PHOTO, isTruncated: true }],
     ['That PDF is password-protected', { ...PHOTO, format: 'pdf', isLocked: true }],
     ['Karstway can’t open that kind of file', { ...PHOTO, format: 'text' }],
     ['That file couldn’t be opened', new Error('The provider is offline')],

@@ -1,6 +1,6 @@
 import type { ImageService } from '../../services/images';
 import { readPixels, transformImage } from './bitmaps';
-import { deleteTemporaryFiles, readFileInfo } from './files';
+import { deleteTemporaryFiles, openByteReader } from './files';
 import { readPdfPageCount, renderPdfPage } from './pdf';
 import { pickFromFiles, pickFromLibrary } from './pickers';
 import { readImageSize, resizeImage } from './resizer';
@@ -9,7 +9,7 @@ export function createImageService(): ImageService {
   return {
     pickFromLibrary,
     pickFromFiles,
-    readFileInfo,
+    openByteReader,
     readImageSize,
     resizeImage,
     transformImage,

@@ -1,14 +1,41 @@
 import type { Size } from '../map/types';
 import { getUnrotatedCrop, type Framing } from './framing';
 import { MAX_STORED_EDGE_PX } from './limits';
-import { getLongEdgePx, type Rect } from './sizes';
+import { getLongEdgePx, scaleToLongEdge, type Rect } from './sizes';
 
-/** 400 MB at four bytes a pixel. A larger source is cropped from a half-size copy. */
-export const MAX_DECODED_PIXEL_COUNT = 100e6;
+/** Bounds the copy that is cropped: 160 MB at four bytes a pixel. */
+export const MAX_WORKING_PIXEL_COUNT = 40e6;
+
+const MAX_PDF_PAGE_EDGE_PX = 2 * MAX_STORED_EDGE_PX;
+
+/** Returns the long edge at which an image of this shape has MAX_WORKING_PIXEL_COUNT pixels. */
+function computeBudgetEdgePx({ width, height }: Size): number {
+  const scale = Math.sqrt(MAX_WORKING_PIXEL_COUNT / (width * height));
+  return Math.floor(Math.max(width, height) * scale);
+}
+
+/** A PDF page has no pixel size. It is treated as an image of the size that this returns. */
+export function computePdfPageSize(previewSize: Size): Size {
+  return scaleToLongEdge(
+    previewSize,
+    Math.min(MAX_PDF_PAGE_EDGE_PX, computeBudgetEdgePx(previewSize)),
+  );
+}
+
+function computeMaxWorkingEdgePx(sourceSize: Size): number {
+  const sourceEdgePx = getLongEdgePx(sourceSize);
+  const budgetEdgePx = computeBudgetEdgePx(sourceSize);
+  if (sourceEdgePx <= budgetEdgePx) {
+    return sourceEdgePx;
+  }
+  // Android decodes the whole source unless the result is at most half its size.
+  const halfEdgePx = Math.floor(sourceEdgePx / 2);
+  return halfEdgePx >= MAX_STORED_EDGE_PX ? Math.min(halfEdgePx, budgetEdgePx) : budgetEdgePx;
+}
 
 /**
  * Returns the long edge to scale the whole source to, so that its crop comes out at
- * MAX_STORED_EDGE_PX if the source has that much detail.
+ * MAX_STORED_EDGE_PX if the source and the memory budget allow.
  */
 export function computeWorkingEdgePx(sourceSize: Size, framing: Framing): number {
   const { left, top, right, bottom } = getUnrotatedCrop(framing);
@@ -16,15 +43,9 @@ export function computeWorkingEdgePx(sourceSize: Size, framing: Framing): number
     (right - left) * sourceSize.width,
     (bottom - top) * sourceSize.height,
   );
-  // Android's decoder saves memory only by halving, so the largest scale is a power of two.
-  let maxScale = 1;
-  while (sourceSize.width * sourceSize.height * maxScale ** 2 > MAX_DECODED_PIXEL_COUNT) {
-    maxScale /= 2;
-  }
-  const sourceEdgePx = getLongEdgePx(sourceSize);
   return Math.min(
-    Math.floor(sourceEdgePx * maxScale),
-    Math.round((sourceEdgePx * MAX_STORED_EDGE_PX) / cropEdgePx),
+    computeMaxWorkingEdgePx(sourceSize),
+    Math.round((getLongEdgePx(sourceSize) * MAX_STORED_EDGE_PX) / cropEdgePx),
   );
 }
 

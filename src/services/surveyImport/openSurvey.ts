@@ -1,20 +1,19 @@
 import {
   detectSurveyFormat,
+  FILE_HEAD_BYTE_COUNT,
   getIntermediateFormat,
-  isTruncated,
   type SurveyFormat,
 } from '../../lib/import/fileFormat';
 import { ImportError } from '../../lib/import/ImportError';
 import { assertFileNotTooLarge, assertImageSizeSupported } from '../../lib/import/limits';
-import { scaleToLongEdge } from '../../lib/import/sizes';
+import { computePdfPageSize } from '../../lib/import/renderPlan';
+import { isTruncated } from '../../lib/import/truncation';
 import type { Size } from '../../lib/map/types';
-import type { ImageFile, PickedFile } from '../images';
+import type { ImageFile, ImageService, PickedFile } from '../images';
 import type { Services } from '../index';
 import { assertFreeSpace, runImportStep } from './importErrors';
 
 const PREVIEW_EDGE_PX = 1600;
-/** A PDF page has no pixel size. It is treated as an image with this long edge. */
-const PDF_PAGE_EDGE_PX = 8192;
 
 export type ImportServices = Pick<Services, 'images' | 'fileStore'>;
 
@@ -38,9 +37,28 @@ export function openPdfPage(
   return runImportStep(fileStore, 'corruptFile', async () => {
     const preview = await images.renderPdfPage(file.uri, pageIndex, PREVIEW_EDGE_PX);
     await assertFreeSpace(fileStore);
-    const size = scaleToLongEdge(preview, PDF_PAGE_EDGE_PX);
+    const size = computePdfPageSize(preview);
     return { file, format: 'pdf', pageIndex, pageCount, size, preview };
   });
+}
+
+/** Returns the format of `file`. Rejects with an ImportError if it cannot be a whole survey. */
+async function validateFile(images: ImageService, { uri }: PickedFile): Promise<SurveyFormat> {
+  const reader = await images.openByteReader(uri);
+  const { sizeBytes } = reader;
+  if (sizeBytes === 0) {
+    throw new ImportError('emptyFile', `${uri} has 0 bytes`);
+  }
+  assertFileNotTooLarge(sizeBytes);
+  const head = await reader.readBytes(0, Math.min(sizeBytes, FILE_HEAD_BYTE_COUNT));
+  const format = detectSurveyFormat(head);
+  if (format === null) {
+    throw new ImportError('unsupportedFormat', `${uri} has no known signature`);
+  }
+  if (await isTruncated(format, reader)) {
+    throw new ImportError('corruptFile', `${uri} ends early, at ${sizeBytes} bytes`);
+  }
+  return format;
 }
 
 /** Validates `file` and renders its preview. Rejects with an ImportError. */
@@ -48,19 +66,7 @@ export function openSurvey(services: ImportServices, file: PickedFile): Promise<
   const { images, fileStore } = services;
   return runImportStep(fileStore, 'corruptFile', async () => {
     await assertFreeSpace(fileStore);
-    const fileInfo = await images.readFileInfo(file.uri);
-    const { sizeBytes, head } = fileInfo;
-    if (sizeBytes === 0) {
-      throw new ImportError('emptyFile', `${file.uri} has 0 bytes`);
-    }
-    assertFileNotTooLarge(sizeBytes);
-    const format = detectSurveyFormat(head);
-    if (format === null) {
-      throw new ImportError('unsupportedFormat', `${file.uri} has no known signature`);
-    }
-    if (isTruncated(format, fileInfo)) {
-      throw new ImportError('corruptFile', `${file.uri} ends early, at ${sizeBytes} bytes`);
-    }
+    const format = await validateFile(images, file);
     if (format === 'pdf') {
       return openPdfPage(services, { file, pageCount: await images.readPdfPageCount(file.uri) }, 0);
     }
