@@ -1,3 +1,5 @@
+import { createSampleCaveMap } from '../dev/sample/sampleCave';
+import { deletePassages } from '../src/lib/editing';
 import { expect, test } from './support/fixtures';
 import { performStrokes, tapMap } from './support/mapGestures';
 import { openOverview, planBetween } from './support/planning';
@@ -44,4 +46,20 @@ test('a swipe up on the panel shows the steps', async ({ page, preview }) => {
   await performStrokes(page, [{ from, to: { x: from.x, y: from.y - 150 } }]);
 
   await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
+});
+
+test('every hazard of the route is named in full', async ({ page, preview }) => {
+  await openOverview(preview);
+  await planBetween({ page, preview }, 'Badger Hole', 'Crystal Pool');
+  const hazards = page.getByText(/Low flood risk$/);
+
+  expect(await hazards.evaluate(text => text.scrollWidth <= text.clientWidth)).toBe(true);
+  await expect(hazards).toBeInViewport({ ratio: 1 });
+});
+
+test('the warning on the second route is in view', async ({ page, preview }) => {
+  const passageIds = ['main-streamway', 'lower-streamway', 'attic-climb'];
+  await openOverview(preview, deletePassages(createSampleCaveMap(), passageIds));
+
+  await expect(page.getByText('No way out', { exact: true })).toBeInViewport({ ratio: 1 });
 });

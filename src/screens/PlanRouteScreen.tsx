@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
-import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { CaveMapGate } from '../components/cave/CaveMapGate';
@@ -15,14 +14,13 @@ import { PlanPanel } from '../components/routes/PlanPanel';
 import { StopSheets } from '../components/routes/StopSheets';
 import { useSettings } from '../context/SettingsContext';
 import type { ReadyCaveMap } from '../hooks/useCaveMap';
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { useRoutePlanner } from '../hooks/useRoutePlanner';
 import { useStartRoute } from '../hooks/useStartRoute';
 import { useStopPicker } from '../hooks/useStopPicker';
 import { createId } from '../lib/createId';
 import { buildRouteLayers } from '../lib/planning/routeLayers';
 import { suggestRouteName } from '../lib/planning/routeTexts';
-import { createRoute, getNewViaSlot, type FoundPlan } from '../lib/routing/routeDraft';
+import { createRoute, type FoundPlan } from '../lib/routing/routeDraft';
 import { saveRoute } from '../lib/routing/routeEdits';
 import type { ScreenProps } from '../navigation/types';
 
@@ -47,7 +45,6 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
   const navigation = useNavigation();
   const startRoute = useStartRoute();
   const { paceMPerMin } = useSettings().settings;
-  const isShortScreen = useIsShortScreen();
   const mapRef = useRef<CaveMapViewHandle>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isNaming, setIsNaming] = useState(false);
@@ -58,7 +55,6 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
   const planner = useRoutePlanner(caveMap, savedRoute);
   const stopPicker = useStopPicker(caveMap.nodes, planner);
   const { draft, plan } = planner;
-  const hasBothEnds = draft.startNodeId !== null && draft.endNodeId !== null;
   const path = plan.status === 'found' ? plan.path : null;
   const layers = useMemo(() => buildRouteLayers(caveMap, draft, path), [caveMap, draft, path]);
 
@@ -96,20 +92,11 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
         insets={{ bottom: PANEL_OVERLAP }}
         onTap={tap => stopPicker.selectNodes(tap.nodeIds)}
         rightControls={
-          <>
-            <MapButton
-              icon={Compass}
-              label="Compass"
-              onPress={() => navigation.navigate('Compass')}
-            />
-            {isShortScreen && !isExpanded && hasBothEnds && (
-              <MapButton
-                icon={MapPinPlus}
-                label="Add a via point"
-                onPress={() => stopPicker.openList(getNewViaSlot(draft))}
-              />
-            )}
-          </>
+          <MapButton
+            icon={Compass}
+            label="Compass"
+            onPress={() => navigation.navigate('Compass')}
+          />
         }
       />
       <PlanPanel

@@ -90,7 +90,7 @@ test.each([
   [['Escape'], 'Escape'],
   [['Compass'], 'Compass'],
   [['Edit map'], 'MapEditor'],
-  [['Map tools', 'Scale and north'], 'Calibrate'],
+  [['Map tools', 'Calibrate'], 'Calibrate'],
 ])('%j opens %s', async (labels, screenName) => {
   const app = await openOverview(ROUTED_CAVE);
   for (const label of labels) {

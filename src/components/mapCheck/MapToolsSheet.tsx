@@ -25,8 +25,8 @@ export function MapToolsSheet({
 
   const items: MenuItem[] = [
     {
-      label: 'Scale and north',
-      description: 'Calibrate the survey again',
+      label: 'Calibrate',
+      description: 'Change the scale or north',
       icon: Ruler,
       onPress: closeAfter(onCalibrate),
     },

@@ -18,11 +18,9 @@ const SWIPE_DISTANCE_DP = 16;
 interface ExpandablePanelProps {
   title: string;
   titleVariant?: 'title' | 'figure';
-  subtitle?: ReactNode;
+  subtitle: string;
   /** What expanding reveals. Labels the header as "Show <name>" or "Hide <name>". */
   contentName: string;
-  /** What a screen reader says after the header's label. */
-  accessibilityHint?: string;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
   /** A control at the right of the header. */
@@ -36,7 +34,6 @@ export function ExpandablePanel({
   titleVariant = 'title',
   subtitle,
   contentName,
-  accessibilityHint = title,
   isExpanded,
   onExpandedChange,
   action,
@@ -59,7 +56,7 @@ export function ExpandablePanel({
             <Touchable
               aria-label={`${isExpanded ? 'Hide' : 'Show'} ${contentName}`}
               aria-expanded={isExpanded}
-              accessibilityHint={accessibilityHint}
+              accessibilityHint={`${title}. ${subtitle}`}
               onPress={() => onExpandedChange(!isExpanded)}
               style={styles.toggle}
             >
@@ -72,7 +69,9 @@ export function ExpandablePanel({
                 </AppText>
                 <Icon icon={isExpanded ? ChevronDown : ChevronUp} color="textSecondary" size={20} />
               </View>
-              {subtitle}
+              <AppText variant="caption" color="textSecondary">
+                {subtitle}
+              </AppText>
             </Touchable>
             {action}
           </View>

@@ -46,33 +46,24 @@ export function PlanPanel({
   const hasStops = !detailedPlan || (isShortScreen && draft.viaNodeIds.length > 0);
   const Stops = isCompact ? StopBar : StopList;
 
-  const subtitle = (
-    <>
-      <AppText variant="caption" color="textSecondary">
-        {detail}
-      </AppText>
-      {!isExpanded && hazardText !== '' && (
-        <AppText variant="captionBold" color="warningText" numberOfLines={1}>
-          {hazardText}
-        </AppText>
-      )}
-    </>
-  );
-
-  const action = isCompact ? (
-    foundPlan && (
+  const action =
+    isCompact && foundPlan ? (
       <Button label="Save" accessibilityLabel="Save route" size="regular" onPress={onSave} />
-    )
-  ) : (
-    <IconButton
-      icon={ArrowUpDown}
-      label="Swap start and end"
-      onPress={() => setDraft(reverseDraft(draft))}
-    />
-  );
+    ) : (
+      <IconButton
+        icon={ArrowUpDown}
+        label="Swap start and end"
+        onPress={() => setDraft(reverseDraft(draft))}
+      />
+    );
 
   const listHeader = (
     <View style={styles.sections}>
+      {!isExpanded && hazardText !== '' && (
+        <AppText variant="captionBold" color="warningText">
+          {hazardText}
+        </AppText>
+      )}
       <PlanNoticeList
         planner={planner}
         onExpand={isExpanded ? undefined : () => onExpandedChange(true)}
@@ -97,9 +88,8 @@ export function PlanPanel({
     <ExpandablePanel
       title={title}
       titleVariant={foundPlan ? 'figure' : 'title'}
-      subtitle={subtitle}
+      subtitle={detail}
       contentName="route details"
-      accessibilityHint={`${title}. ${detail}. ${hazardText}`}
       isExpanded={isExpanded}
       onExpandedChange={onExpandedChange}
       action={action}

@@ -1,4 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { Fragment, type ReactElement } from 'react';
@@ -9,10 +8,9 @@ import {
   getNewViaSlot,
   listStopSlots,
   removeVia,
-  reverseDraft,
   type StopSlot,
 } from '../../lib/routing/routeDraft';
-import { TOUCH_TARGET } from '../../styles/theme';
+import { SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
@@ -69,18 +67,23 @@ export function StopList({ planner, onChooseStop }: RouteStopsProps): ReactEleme
   );
 }
 
-/** The start and the end on one row, for a short screen. */
+/** The start, the via button and the end on one row, for a short screen. */
 export function StopBar({ planner, onChooseStop }: RouteStopsProps): ReactElement {
-  const { draft, setDraft, getStopNode } = planner;
+  const { draft, getStopNode } = planner;
+  const viaCount = draft.viaNodeIds.length;
   return (
     <Card isOnSurface style={[styles.card, styles.row, styles.bar]}>
       <StopButton slot={START} node={getStopNode(START)} isCompact onPress={onChooseStop} />
-      <IconButton
-        icon={ArrowLeftRight}
-        label="Swap start and end"
-        variant="plain"
-        onPress={() => setDraft(reverseDraft(draft))}
-      />
+      <Touchable
+        aria-label="Add a via point"
+        onPress={() => onChooseStop(getNewViaSlot(draft))}
+        style={styles.viaButton}
+      >
+        <Icon icon={Plus} color="accentText" size={18} />
+        <AppText variant="captionBold" color="accentText">
+          {viaCount === 0 ? 'Via' : `Via (${viaCount})`}
+        </AppText>
+      </Touchable>
       <StopButton slot={END} node={getStopNode(END)} isCompact onPress={onChooseStop} />
     </Card>
   );
@@ -92,6 +95,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   removeButton: { marginRight: -12 },
   addButton: { gap: 12, minHeight: TOUCH_TARGET.regular },
+  viaButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET.large,
+    minHeight: TOUCH_TARGET.regular,
+    paddingHorizontal: SPACING.xs,
+  },
   addLabel: { flexShrink: 1 },
   addIcon: { alignItems: 'center', width: STOP_BADGE_SIZE_DP },
 });

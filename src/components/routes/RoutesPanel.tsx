@@ -1,15 +1,20 @@
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { Route } from '../../lib/cave/types';
 import { checkRoutes, type CaveGraph } from '../../lib/routing';
 import { SPACING } from '../../styles/theme';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ExpandablePanel } from './ExpandablePanel';
 import { RouteListItem, type RouteActions } from './RouteListItem';
+
+const COLLAPSED_ROUTE_COUNT = 2;
+/** A card's height until it is measured. A long name, a warning or large text makes it taller. */
+const DEFAULT_CARD_HEIGHT_DP = 66;
+/** The top of the next card stays visible, which shows that the list scrolls. */
+const NEXT_CARD_HEIGHT_DP = 8;
 
 interface RoutesPanelProps extends RouteActions {
   routes: readonly Route[];
@@ -18,7 +23,7 @@ interface RoutesPanelProps extends RouteActions {
   onPlanRoute: () => void;
 }
 
-/** The saved routes. Collapsed, the list scrolls in the height of about two routes. */
+/** The saved routes. Collapsed, the list scrolls in the height of its first routes. */
 export function RoutesPanel({
   routes,
   graph,
@@ -31,6 +36,13 @@ export function RoutesPanel({
   const [isExpanded, setIsExpanded] = useState(false);
   const checkedRoutes = useMemo(() => checkRoutes(graph, routes), [routes, graph]);
   const brokenCount = checkedRoutes.filter(item => item.routeStatus.status === 'broken').length;
+  const [heightsById, setHeightsById] = useState<Record<string, number>>({});
+  const collapsedHeight = routes
+    .slice(0, COLLAPSED_ROUTE_COUNT)
+    .reduce(
+      (sum, { id }) => sum + (heightsById[id] ?? DEFAULT_CARD_HEIGHT_DP) + SPACING.sm,
+      NEXT_CARD_HEIGHT_DP,
+    );
   const planButton = (
     <Button
       label="Plan Route"
@@ -40,6 +52,13 @@ export function RoutesPanel({
     />
   );
 
+  function recordHeight({ id }: Route, height: number): void {
+    // A hidden screen can report an empty layout.
+    if (height > 0) {
+      setHeightsById(current => ({ ...current, [id]: height }));
+    }
+  }
+
   function selectRoute(route: Route): void {
     setIsExpanded(false);
     onSelect(route);
@@ -48,11 +67,7 @@ export function RoutesPanel({
   return (
     <ExpandablePanel
       title="Routes"
-      subtitle={
-        <AppText variant="caption" color="textSecondary">
-          {checkedRoutes.length} saved{brokenCount > 0 && ` · ${brokenCount} broken`}
-        </AppText>
-      }
+      subtitle={`${routes.length} saved${brokenCount > 0 ? ` · ${brokenCount} broken` : ''}`}
       contentName="all routes"
       isExpanded={isExpanded}
       onExpandedChange={setIsExpanded}
@@ -62,14 +77,16 @@ export function RoutesPanel({
         data={checkedRoutes}
         keyExtractor={({ route }) => route.id}
         renderItem={({ item }) => (
-          <RouteListItem
-            {...item}
-            {...actions}
-            isSelected={item.route.id === selectedRouteId}
-            onSelect={selectRoute}
-          />
+          <View onLayout={event => recordHeight(item.route, event.nativeEvent.layout.height)}>
+            <RouteListItem
+              {...item}
+              {...actions}
+              isSelected={item.route.id === selectedRouteId}
+              onSelect={selectRoute}
+            />
+          </View>
         )}
-        style={!isExpanded && (isShortScreen ? styles.shortList : styles.collapsedList)}
+        style={!isExpanded && [styles.collapsedList, { maxHeight: collapsedHeight }]}
         contentContainerStyle={styles.listContent}
       />
       {!isShortScreen && planButton}
@@ -78,7 +95,6 @@ export function RoutesPanel({
 }
 
 const styles = StyleSheet.create({
-  shortList: { flexGrow: 0, maxHeight: 146 },
-  collapsedList: { flexGrow: 0, maxHeight: 176 },
+  collapsedList: { flexGrow: 0 },
   listContent: { gap: SPACING.sm },
 });
