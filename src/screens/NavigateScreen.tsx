@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { DoublePressGuard } from '../components/common/DoublePressGuard';
 import { ArrivalView } from '../components/navigate/ArrivalView';
 import { GuidanceView } from '../components/navigate/GuidanceView';
 import { SessionGate } from '../components/navigate/SessionGate';
@@ -8,12 +9,17 @@ import { SessionScreen } from '../components/navigate/SessionScreen';
 import { useHandsFree } from '../hooks/useHandsFree';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useWakeLock } from '../hooks/useWakeLock';
-import { getCurrentStep, type Session } from '../lib/session';
+import { getCurrentStep, isSessionOpen, type Session } from '../lib/session';
+
+/** Changes whenever a press changes the step on screen or the buttons' meaning. */
+function getContentKey({ id, state, log, blockedPassageIds }: Session): string {
+  return [id, state, log.length, blockedPassageIds.length].join('/');
+}
 
 function NavigateContent({ session }: { session: Session }): ReactElement {
   const handsFree = useHandsFree(session);
   const leaveRequest = useLeaveGuard(session);
-  useWakeLock(session.state === 'active');
+  useWakeLock(isSessionOpen(session) && session.state !== 'paused');
   const step = getCurrentStep(session);
 
   return (
@@ -23,6 +29,7 @@ function NavigateContent({ session }: { session: Session }): ReactElement {
       ) : (
         <ArrivalView session={session} />
       )}
+      {!leaveRequest && !session.isTouchLocked && <DoublePressGuard key={getContentKey(session)} />}
       {leaveRequest && (
         <ConfirmSheet
           title={session.mode === 'escape' ? 'End this escape?' : 'End this route?'}

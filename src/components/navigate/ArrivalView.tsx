@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSessionDispatch } from '../../hooks/useSessionDispatch';
-import type { Session } from '../../lib/session';
+import { isPositionEstimated, type Session } from '../../lib/session';
 import { SPACING } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -19,9 +20,12 @@ function ArrivalActions({ session }: { session: Session }): ReactElement {
   const dispatch = useSessionDispatch();
   const { waypoints, steps } = session.itinerary;
   const isRoundTrip = waypoints[0].nodeId === waypoints[steps.length].nodeId;
+  const isEstimated = isPositionEstimated(session);
   return (
     <>
-      {session.mode === 'normal' && !isRoundTrip && <RouteBackButton session={session} />}
+      {session.mode === 'normal' && !isRoundTrip && !isEstimated && (
+        <RouteBackButton session={session} />
+      )}
       <ButtonRow>
         <Button
           label="Back"
@@ -30,12 +34,20 @@ function ArrivalActions({ session }: { session: Session }): ReactElement {
           isDisabled={steps.length === 0}
           onPress={() => dispatch({ type: 'goBack' })}
         />
-        <Button
-          label="Finish"
-          variant="secondary"
-          icon={Check}
-          onPress={() => navigation.goBack()}
-        />
+        {isEstimated ? (
+          <Button
+            label="I am here"
+            icon={MapPin}
+            onPress={() => dispatch({ type: 'jump', index: steps.length })}
+          />
+        ) : (
+          <Button
+            label="Finish"
+            variant="secondary"
+            icon={Check}
+            onPress={() => navigation.goBack()}
+          />
+        )}
       </ButtonRow>
     </>
   );

@@ -8,12 +8,7 @@ import {
   type RoutePath,
   type Waypoint,
 } from '../routing';
-import {
-  getCurrentStep,
-  getCurrentWaypoint,
-  isCurrentStepBlocked,
-  isSessionOpen,
-} from './progress';
+import { getCurrentStep, getCurrentWaypoint, isCurrentStepBlocked } from './progress';
 import type { Session } from './types';
 
 /** Returns the tail of `viaNodeIds` that `waypoints` do not visit in order. */
@@ -74,7 +69,7 @@ function rerouteSession(session: Session, caveMap: CaveMap): Session {
 }
 
 function canChangeBlockages(session: Session): boolean {
-  return isSessionOpen(session) && !session.isTouchLocked;
+  return (session.state === 'active' || session.state === 'paused') && !session.isTouchLocked;
 }
 
 /** Excludes the current step's passage for this trip, and reroutes from the current waypoint. */

@@ -1,8 +1,11 @@
 import type { RouteStep, Waypoint } from '../routing/types';
 import type { Session } from './types';
 
+/** True while the caver may be on the way, which includes an arrival that the timer estimated. */
 export function isSessionOpen(session: Session): boolean {
-  return session.state === 'active' || session.state === 'paused';
+  return session.state === 'completed'
+    ? isPositionEstimated(session)
+    : session.state !== 'abandoned';
 }
 
 export function getCurrentWaypoint(session: Session): Waypoint {

@@ -19,10 +19,11 @@ function moveToIndex(session: Session, index: number, source: MoveSource, at: st
   if (!Number.isInteger(index) || index < 0 || index >= waypoints.length) {
     return session;
   }
+  const stateEnRoute = session.state === 'paused' ? 'paused' : 'active';
   return {
     ...session,
     currentIndex: index,
-    state: index === steps.length ? 'completed' : 'active',
+    state: index === steps.length ? 'completed' : stateEnRoute,
     log: [
       ...session.log,
       {

@@ -32,8 +32,9 @@ export function getCurrentTurnDeg(session: Session): number | null {
   if (!step || currentIndex === 0 || detour?.startIndex === currentIndex) {
     return null;
   }
-  const { arrivalBearingDeg } = itinerary.steps[currentIndex - 1];
-  if (arrivalBearingDeg === null || step.bearingDeg === null) {
+  const { arrivalBearingDeg, passageType } = itinerary.steps[currentIndex - 1];
+  // The plan of a pitch does not determine which way the caver faces on leaving the rope.
+  if (passageType === 'pitch' || arrivalBearingDeg === null || step.bearingDeg === null) {
     return null;
   }
   return computeTurnDeg(arrivalBearingDeg, step.bearingDeg);

@@ -123,10 +123,11 @@ test('every session survives storage unchanged', () => {
   });
 });
 
-test('a session is completed exactly when it is at its final waypoint', () => {
-  checkTransitions(({ after }) => {
-    expect(after.state === 'completed').toBe(getCurrentStep(after) === undefined);
-  });
+test('unless abandoned, a session is completed exactly when it is at its final waypoint', () => {
+  checkTransitions(
+    ({ after }) => expect(after.state === 'completed').toBe(getCurrentStep(after) === undefined),
+    ({ after }) => after.state !== 'abandoned',
+  );
 });
 
 test('the itinerary is always a connected path that respects one-way passages', () => {

@@ -20,6 +20,12 @@ test('a paused session does not advance', () => {
   expect(applyEvents(buildSessionAt(1), { type: 'pause' }, TAP_NEXT).currentIndex).toBe(1);
 });
 
+test('a jump does not resume a paused session', () => {
+  const session = applyEvents(buildSessionAt(1), { type: 'pause' }, { type: 'jump', index: 3 });
+
+  expect(session).toMatchObject({ currentIndex: 3, state: 'paused' });
+});
+
 test('going back from an arrival takes back the whole of a jump', () => {
   const session = applyEvents(buildSessionAt(1), { type: 'jump', index: 5 }, { type: 'goBack' });
 

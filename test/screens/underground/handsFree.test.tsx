@@ -132,12 +132,54 @@ describe('timer', () => {
 
     expectText('Waypoint 1 of 6');
   });
+});
 
-  test('reports an arrival as an estimate', async () => {
-    await startHandsFree('timed', { waypoint: 5 });
+describe('an arrival by the timer', () => {
+  async function arriveByTimer() {
+    const app = await startHandsFree('timed', { waypoint: 5 });
     await advanceTime(STEP_DURATION_MS);
+    return app;
+  }
+
+  test('is reported as an estimate', async () => {
+    await arriveByTimer();
 
     expectText('This is an estimate');
+  });
+
+  test('is restored after a kill', async () => {
+    await (await arriveByTimer()).relaunchApp();
+
+    expectText('This is an estimate');
+  });
+
+  test('keeps the screen on', async () => {
+    const { services } = await arriveByTimer();
+
+    expect(services.system.wakeLockCount).toBe(1);
+  });
+
+  test('offers the route back only once the caver confirms it', async () => {
+    await arriveByTimer();
+    expectNoText('Route back');
+    await pressControl('I am here');
+
+    expectText('Route back');
+  });
+
+  test('is not restored once the caver confirms it', async () => {
+    const app = await arriveByTimer();
+    await pressControl('I am here');
+
+    expect((await app.relaunchApp()).getScreenName()).toBe('CaveList');
+  });
+
+  test('is not restored once the caver ends it', async () => {
+    const app = await arriveByTimer();
+    await pressControl('End navigation');
+    await pressControl('End');
+
+    expect((await app.relaunchApp()).getScreenName()).toBe('CaveList');
   });
 });
 
