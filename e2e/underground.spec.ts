@@ -3,7 +3,13 @@ import { MAX_FONT_SCALE } from '../src/styles/theme';
 import { expect, test } from './support/fixtures';
 import { performStrokes } from './support/mapGestures';
 import { scaleText } from './support/scaleText';
-import { buildEscapeSeed, buildRouteSeed, buildWorstCaseCaveMap } from './support/undergroundSeeds';
+import { ANDROID_INSETS, setSafeAreaInsets } from './support/setSafeAreaInsets';
+import {
+  buildCrowdedSeed,
+  buildEscapeSeed,
+  buildRouteSeed,
+  buildWorstCaseCaveMap,
+} from './support/undergroundSeeds';
 
 const VIEWPORTS = [
   { width: 360, height: 640 },
@@ -54,20 +60,81 @@ for (const viewport of VIEWPORTS) {
       await preview.open(buildEscapeSeed('oxbow', buildWorstCaseCaveMap()));
       await preview.setConditions({ isDiskFull: true });
       await preview.tapButton('Way blocked');
-      await expect(locateButton(page, 'Retry')).toBeVisible();
+      await expect(locateButton(page, 'Undo')).toBeVisible();
       await scaleText(page, fontScale);
 
       for (const name of ['Next', 'Back']) {
         const { height } = await measureButton(page, name);
         expect(height).toBeGreaterThanOrEqual(viewport.height / 4);
       }
-      for (const name of ['Escape', 'Undo', 'Steps', 'Way blocked', 'Pause', 'Back', 'Next']) {
+      for (const name of [
+        'Escape',
+        'Undo',
+        'Steps',
+        'Open the full map',
+        'Way blocked',
+        'Pause',
+        'Back',
+        'Next',
+      ]) {
         await expect(locateButton(page, name)).toBeInViewport({ ratio: 1 });
       }
       expect(await countScrollableElements(page)).toBe(0);
     });
   }
 }
+
+test.describe('on the smallest phone, between its system bars', () => {
+  test.use({ viewport: VIEWPORTS[0] });
+  test.beforeEach(({ page }) => setSafeAreaInsets(page, ANDROID_INSETS));
+
+  async function expectGuidanceInView(page: Page): Promise<void> {
+    for (const locator of [
+      page.getByRole('heading', { name: /bearing/ }),
+      page.getByLabel(/^From .* to /),
+      page.getByText('Position estimated by the timer'),
+      page.getByText('High flood risk', { exact: true }),
+      locateButton(page, 'Open the full map'),
+    ]) {
+      await expect(locator).toBeInViewport({ ratio: 1 });
+    }
+  }
+
+  // Beside a notice, this screen size turns text scaling off.
+  test('a notice leaves the guidance in view', async ({ page, preview }) => {
+    await preview.open(buildCrowdedSeed());
+    await expect(locateButton(page, 'OK')).toBeInViewport({ ratio: 1 });
+
+    await expectGuidanceInView(page);
+  });
+
+  test('large text leaves the guidance in view', async ({ page, preview }) => {
+    await preview.open(buildCrowdedSeed());
+    await preview.tapButton('OK');
+    await scaleText(page, MAX_FONT_SCALE);
+
+    await expectGuidanceInView(page);
+  });
+
+  test('the full map shows the whole of a long note', async ({ page, preview }) => {
+    await preview.open(buildCrowdedSeed());
+    await preview.tapButton('Open the full map');
+    const note = page.getByText(/^Keep to the left wall/).filter({ visible: true });
+    await note.scrollIntoViewIfNeeded();
+
+    await expect(note).toBeInViewport({ ratio: 0.99 });
+  });
+
+  test('Escape shows the selected position beside both offers', async ({ page, preview }) => {
+    await preview.open(buildCrowdedSeed());
+    await preview.setConditions({ isDiskFull: true });
+    await preview.tapButton('Pause');
+    await preview.tapButton('Escape');
+
+    await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
+    await expect(locateButton(page, 'Go to the refuge')).toBeInViewport({ ratio: 1 });
+  });
+});
 
 test('a caver shakes on while locked, escapes, and finds the escape after a restart', async ({
   page,

@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 import { createSampleCaveMap } from '../../dev/sample/sampleCave';
+import { buildLinearCave } from '../../test/support/sessionBuilders';
 import { registerScreenshot } from '../support/screenshots';
+import { ANDROID_INSETS, setSafeAreaInsets } from '../support/setSafeAreaInsets';
 import {
+  buildCrowdedSeed,
   buildEscapeSeed,
   buildFloodedCaveMap,
   buildRouteSeed,
@@ -76,6 +79,30 @@ registerScreenshot('navigate-long-names-disk-full', async ({ preview }) => {
   await preview.tapButton('Next');
 });
 
+registerScreenshot('navigate-crowded-with-insets', async ({ page, preview }) => {
+  await setSafeAreaInsets(page, ANDROID_INSETS);
+  await preview.open(buildCrowdedSeed());
+  await page.getByRole('timer').waitFor();
+});
+
+registerScreenshot('navigate-with-insets', async ({ page, preview }) => {
+  await setSafeAreaInsets(page, ANDROID_INSETS);
+  await preview.open(buildRouteSeed());
+  await turnOnHandsFree(page);
+});
+
+registerScreenshot('navigate-long-route', async ({ page, preview }) => {
+  await preview.open(
+    buildRouteSeed({ caveMap: buildLinearCave(488), sources: Array(287).fill('tap') }),
+  );
+  await page.getByText('288 of 488').waitFor();
+});
+
+registerScreenshot('navigate-arrival-estimated', async ({ page, preview }) => {
+  await preview.open(buildRouteSeed({ sources: ['tap', 'tap', 'tap', 'timed', 'timed'] }));
+  await page.getByText('This is an estimate').waitFor();
+});
+
 registerScreenshot('navigate-arrival', async ({ preview }) => {
   await preview.open(buildRouteSeed({ sources: ['tap', 'shake', 'timed', 'shake'] }));
   await preview.tapButton('Next');
@@ -100,6 +127,12 @@ registerScreenshot('navigate-full-map', async ({ preview }) => {
   await preview.tapButton('Open the full map');
 });
 
+registerScreenshot('navigate-full-map-long-note', async ({ page, preview }) => {
+  await setSafeAreaInsets(page, ANDROID_INSETS);
+  await preview.open(buildCrowdedSeed());
+  await preview.tapButton('Open the full map');
+});
+
 registerScreenshot('escape', async ({ preview }) => {
   await preview.open(buildRouteSeed());
   await preview.tapButton('Escape');
@@ -114,6 +147,14 @@ registerScreenshot('escape-flooded', async ({ preview }) => {
 
 registerScreenshot('escape-long-names', async ({ preview }) => {
   await preview.open(buildRouteSeed({ caveMap: buildWorstCaseCaveMap() }));
+  await preview.tapButton('Escape');
+});
+
+registerScreenshot('escape-crowded-with-insets', async ({ page, preview }) => {
+  await setSafeAreaInsets(page, ANDROID_INSETS);
+  await preview.open(buildCrowdedSeed());
+  await preview.setConditions({ isDiskFull: true });
+  await preview.tapButton('Pause');
   await preview.tapButton('Escape');
 });
 

@@ -78,3 +78,12 @@ export function buildWorstCaseCaveMap(): CaveMap {
     })),
   };
 }
+
+/** Navigate at its fullest: the longest texts, an estimated position and a notice. */
+export function buildCrowdedSeed(): Partial<Seed> {
+  return buildRouteSeed({
+    caveMap: buildWorstCaseCaveMap(),
+    sources: ['tap', 'timed'],
+    changes: { handsFreeMode: 'timed' },
+  });
+}

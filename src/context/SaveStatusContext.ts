@@ -15,8 +15,14 @@ export function useSaveStatus(): SaveStatusValue {
   return { status: isDiskFull ? 'failed' : status, isDiskFull, retry: writeQueue.retryWrites };
 }
 
+const FAILURE_TEXTS = {
+  diskFull: { message: 'Not saved: the phone is full', advice: 'Free some space.' },
+  failed: { message: 'Not saved: storage error', advice: 'Keep the app open.' },
+};
+
 export interface SaveFailure {
-  isDiskFull: boolean;
+  message: string;
+  advice: string;
   retry(): void;
 }
 
@@ -27,5 +33,5 @@ export function useSaveFailure(): SaveFailure | null {
     const value = status.getValue();
     return value === 'saved' || value === 'saving' ? null : value;
   });
-  return failure && { isDiskFull: failure === 'diskFull', retry: retryWrites };
+  return failure && { ...FAILURE_TEXTS[failure], retry: retryWrites };
 }

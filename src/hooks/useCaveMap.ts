@@ -23,10 +23,12 @@ export interface ReadyCaveMap {
   canRedo: boolean;
 }
 
-export type CaveMapResult =
-  | { status: 'loading' }
-  | { status: 'error'; reason: CaveMapErrorReason; retry(): void }
-  | ReadyCaveMap;
+/** `retry` has no effect while a read is in progress. */
+export type UnavailableCaveMapResult =
+  | { status: 'loading'; retry(): void }
+  | { status: 'error'; reason: CaveMapErrorReason; retry(): void };
+
+export type CaveMapResult = ReadyCaveMap | UnavailableCaveMapResult;
 
 /** All callers share one copy of the map, which stays in memory once it is loaded. */
 export function useCaveMap(caveId: string): CaveMapResult {
@@ -40,13 +42,8 @@ export function useCaveMap(caveId: string): CaveMapResult {
 
   return useMemo(() => {
     const { applyEdit, amendHistory, getCaveMap, undo, redo, loadMap } = caveStore;
-    switch (state.status) {
-      case 'loading':
-        return state;
-      case 'error':
-        return { ...state, retry: loadMap };
-      case 'ready':
-        return { ...state, applyEdit, amendHistory, getCaveMap, undo, redo };
-    }
+    return state.status === 'ready'
+      ? { ...state, applyEdit, amendHistory, getCaveMap, undo, redo }
+      : { ...state, retry: loadMap };
   }, [caveStore, state]);
 }

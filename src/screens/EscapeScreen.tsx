@@ -1,7 +1,7 @@
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useState, type ReactElement } from 'react';
 
-import { CaveMapGate } from '../components/cave/CaveMapGate';
+import { UnavailableCaveMap } from '../components/cave/UnavailableCaveMap';
 import { Button } from '../components/common/Button';
 import { MessageState } from '../components/common/MessageState';
 import { Screen } from '../components/common/Screen';
@@ -28,38 +28,40 @@ export function EscapeScreen({ navigation, route }: ScreenProps<'Escape'>): Reac
   });
   const [snapshotMap] = useState(() => trip && buildSnapshotMap(trip.session));
 
-  function renderPlanner(caveMap: CaveMap, onRetryLoad?: () => void): ReactElement {
-    return (
-      <Screen
-        title="Escape"
-        subtitle={caveMap.cave.name}
-        backButton="close"
-        backLabel="Cancel escape"
-      >
-        {hasExitOrRefuge(caveMap) || onRetryLoad ? (
-          <EscapePlanner caveMap={caveMap} trip={trip} onRetryLoad={onRetryLoad} />
-        ) : (
-          <MessageState
-            icon={DoorClosed}
-            tone="warning"
-            title={NO_EXIT_MESSAGE}
-            message="Go out the way you came in. If water is rising and that way is cut off, climb to a high, dry place and wait."
-          >
-            <Button label="Close" onPress={() => navigation.goBack()} />
-          </MessageState>
-        )}
-      </Screen>
-    );
-  }
+  // A slow or failing read must not delay an escape, so the snapshot also stands in while loading.
+  const isCaveUnreadable = loadResult.status !== 'ready';
+  const caveMap = isCaveUnreadable ? snapshotMap : loadResult.caveMap;
 
   return (
     <ThemeProvider paletteName="escape">
-      {loadResult.status === 'error' && snapshotMap ? (
-        renderPlanner(snapshotMap, loadResult.retry)
+      {caveMap ? (
+        <Screen
+          title="Escape"
+          subtitle={caveMap.cave.name}
+          backButton="close"
+          backLabel="Cancel escape"
+          // The choices need the height, and Navigate reports the failure next.
+          hasSaveFailureBanner={false}
+        >
+          {isCaveUnreadable || hasExitOrRefuge(caveMap) ? (
+            <EscapePlanner
+              caveMap={caveMap}
+              trip={trip}
+              onRetryLoad={isCaveUnreadable ? loadResult.retry : undefined}
+            />
+          ) : (
+            <MessageState
+              icon={DoorClosed}
+              tone="warning"
+              title={NO_EXIT_MESSAGE}
+              message="Go out the way you came in. If water is rising and that way is cut off, climb to a high, dry place and wait."
+            >
+              <Button label="Close" onPress={() => navigation.goBack()} />
+            </MessageState>
+          )}
+        </Screen>
       ) : (
-        <CaveMapGate caveId={caveId} title="Escape">
-          {({ caveMap }) => renderPlanner(caveMap)}
-        </CaveMapGate>
+        isCaveUnreadable && <UnavailableCaveMap title="Escape" result={loadResult} />
       )}
     </ThemeProvider>
   );

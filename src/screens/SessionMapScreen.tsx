@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../components/common/AppText';
 import { EscapeButton } from '../components/common/EscapeButton';
@@ -64,12 +65,14 @@ function SessionMapContent({ session }: { session: Session }): ReactElement {
           </>
         }
       />
-      <Panel>
-        {step ? (
-          <StepInstruction session={session} step={step} />
-        ) : (
-          <AppText variant="title">End of the route: {waypoint.name}</AppText>
-        )}
+      <Panel style={styles.panel}>
+        <ScrollView style={styles.scrollView}>
+          {step ? (
+            <StepInstruction session={session} step={step} layout="complete" />
+          ) : (
+            <AppText variant="title">End of the route: {waypoint.name}</AppText>
+          )}
+        </ScrollView>
       </Panel>
     </Screen>
   );
@@ -78,3 +81,8 @@ function SessionMapContent({ session }: { session: Session }): ReactElement {
 export function SessionMapScreen(): ReactElement {
   return <SessionGate>{session => <SessionMapContent session={session} />}</SessionGate>;
 }
+
+const styles = StyleSheet.create({
+  panel: { maxHeight: '50%' },
+  scrollView: { flexGrow: 0 },
+});

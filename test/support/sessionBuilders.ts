@@ -46,6 +46,18 @@ export function buildTripCave({ nodes = {}, passages = {}, route }: CaveChanges 
   });
 }
 
+/** One unbranched passage, from an exit to "Station <nodeCount>". The saved route follows it. */
+export function buildLinearCave(nodeCount: number): CaveMap {
+  const nodeIds = Array.from({ length: nodeCount }, (_, index) => `Station ${index + 1}`);
+  return buildCaveMap({
+    nodes: nodeIds.map((id, index) =>
+      buildNode(id, { x: 2 * index, y: 100, type: index === 0 ? 'exit' : 'junction' }),
+    ),
+    passages: nodeIds.slice(1).map((id, index) => buildPassage(nodeIds[index], id)),
+    routes: [buildRoute(nodeIds)],
+  });
+}
+
 export function applyEvents(session: Session, ...events: SessionEvent[]): Session {
   const at = new Date().toISOString();
   return events.reduce((current, event) => applySessionEvent(current, event, at), session);

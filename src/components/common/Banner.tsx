@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { RADII, SPACING, TOUCH_TARGET, type ControlSize } from '../../styles/theme';
+import { MAX_FONT_SCALE, RADII, SPACING, TOUCH_TARGET, type ControlSize } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -20,22 +20,37 @@ interface BannerProps {
   message: string;
   detail?: string;
   action?: { label: string; onPress: () => void; size?: ControlSize };
+  /** Takes the least height: less padding, and no text scaling. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ tone, message, detail, action, style }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  message,
+  detail,
+  action,
+  isCompact = false,
+  style,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { icon, fill, content } = TONES[tone];
   const actionSize = TOUCH_TARGET[action?.size ?? 'regular'];
+  const textProps = { color: content, maxFontSizeMultiplier: isCompact ? 1 : MAX_FONT_SCALE };
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <Icon icon={icon} color={content} size={20} />
-      <View accessible role="alert" aria-live="polite" style={styles.text}>
-        <AppText variant="captionBold" color={content}>
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.text, isCompact && styles.compactText]}
+      >
+        <AppText variant="captionBold" {...textProps}>
           {message}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="caption" color={content}>
+          <AppText variant="caption" {...textProps}>
             {detail}
           </AppText>
         )}
@@ -46,7 +61,7 @@ export function Banner({ tone, message, detail, action, style }: BannerProps): R
           onPress={action.onPress}
           style={[styles.action, { minWidth: actionSize, minHeight: actionSize }]}
         >
-          <AppText variant="captionBold" color={content} style={styles.actionLabel}>
+          <AppText variant="captionBold" {...textProps} style={styles.actionLabel}>
             {action.label}
           </AppText>
         </Touchable>
@@ -64,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.field,
   },
   text: { flex: 1, paddingVertical: SPACING.sm + 2 },
+  compactText: { paddingVertical: SPACING.xs },
   action: { alignItems: 'center', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -9,11 +9,17 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SheetCloseContext } from './SheetCloseContext';
 
 interface ScreenProps extends ScreenHeaderProps {
+  /** Off only where the banner would displace directions. */
+  hasSaveFailureBanner?: boolean;
   /** The body. It extends under the home indicator; <Panel> and <ScreenFooter> clear it. */
   children: ReactNode;
 }
 
-export function Screen({ children, ...headerProps }: ScreenProps): ReactElement {
+export function Screen({
+  hasSaveFailureBanner = true,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
   const { isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -26,7 +32,7 @@ export function Screen({ children, ...headerProps }: ScreenProps): ReactElement 
       <SheetCloseContext value={sheetCloseRef}>
         <View style={{ paddingTop: insets.top }}>
           <ScreenHeader {...headerProps} />
-          <SaveFailureBanner />
+          {hasSaveFailureBanner && <SaveFailureBanner />}
         </View>
         <View style={styles.body}>{children}</View>
       </SheetCloseContext>

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useEscapePlanner } from '../../hooks/useEscapePlanner';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { CaveMap, CaveNode } from '../../lib/cave/types';
 import type { MapTap } from '../../lib/map/types';
 import { buildEscapeLayers, getEscapeNotice, type Trip } from '../../lib/session';
@@ -9,6 +10,7 @@ import { formatCount } from '../../lib/units';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { DoublePressGuard } from '../common/DoublePressGuard';
 import { Panel, PANEL_OVERLAP } from '../common/Panel';
 import { SwitchRow } from '../common/SwitchRow';
 import { CaveMapView } from '../map/CaveMapView';
@@ -28,6 +30,7 @@ interface EscapePlannerProps {
 export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps): ReactElement {
   const planner = useEscapePlanner(caveMap, trip);
   const { startNode, options, blockedPassageIds, reportedBlockageCount } = planner;
+  const isShortWindow = useIsShortWindow();
   const [pickerNodes, setPickerNodes] = useState<CaveNode[] | null>(null);
   const { lines, markers } = useMemo(
     () => buildEscapeLayers(caveMap, startNode, options.offers[0], blockedPassageIds),
@@ -97,7 +100,14 @@ export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps
             />
           )}
         </ScrollView>
-        {notice && <Banner tone={notice.tone} message={notice.message} detail={notice.detail} />}
+        {notice && (
+          <Banner
+            tone={notice.tone}
+            message={notice.message}
+            detail={notice.detail}
+            isCompact={isShortWindow}
+          />
+        )}
         {options.offers.map((offer, index) => (
           <EscapeOfferButton
             key={offer.goalType}
@@ -107,7 +117,7 @@ export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps
           />
         ))}
       </Panel>
-      {pickerNodes && (
+      {pickerNodes ? (
         <StationPickerSheet
           title="Where are you?"
           nodes={pickerNodes}
@@ -115,6 +125,8 @@ export function EscapePlanner({ caveMap, trip, onRetryLoad }: EscapePlannerProps
           onSelect={selectNode}
           onClose={() => setPickerNodes(null)}
         />
+      ) : (
+        <DoublePressGuard />
       )}
     </>
   );

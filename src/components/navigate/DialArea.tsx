@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +13,7 @@ import type { Size } from '../../lib/map/types';
 import { estimateMinutes, type RouteStep } from '../../lib/routing';
 import { getRemainingSteps, isCurrentStepBlocked, sumSteps, type Session } from '../../lib/session';
 import { formatDuration, formatLength } from '../../lib/units';
-import { RADII, TOUCH_TARGET } from '../../styles/theme';
+import { RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconComponent } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -20,7 +22,7 @@ import { DIAL_CAPTION_HEIGHT_DP, MapDial } from './MapDial';
 const CORNER_SIZE = { width: 84, height: TOUCH_TARGET.large };
 const HEADING_MARK_HEIGHT_DP = 6;
 
-/** Below this size the dial is left out, and the figures move between the buttons. */
+/** Below this size a button with the figures replaces the dial. */
 const MIN_DIAL_SIZE_DP = 88;
 
 /** Returns the diameter of the largest centred circle that clears the contents of the corners. */
@@ -53,21 +55,36 @@ function Figure({ value, label, align }: FigureProps): ReactElement {
   );
 }
 
-interface CornerButtonProps {
+interface CaptionedButtonProps {
   label: string;
+  /** Defaults to `label`. */
+  caption?: string;
+  isWide?: boolean;
   icon: IconComponent;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-function CornerButton({ label, icon, isDisabled, onPress }: CornerButtonProps): ReactElement {
+function CaptionedButton({
+  label,
+  caption = label,
+  isWide = false,
+  icon,
+  isDisabled,
+  onPress,
+}: CaptionedButtonProps): ReactElement {
   const styles = useStyles();
   const color = isDisabled ? 'onDisabled' : 'text';
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, isWide && styles.wideButton]}
+    >
       <Icon icon={icon} color={color} size={20} />
       <AppText variant="captionBold" color={color} maxFontSizeMultiplier={1} style={styles.label}>
-        {label}
+        {caption}
       </AppText>
     </Touchable>
   );
@@ -90,6 +107,7 @@ export function DialArea({
   onReportBlockage,
 }: DialAreaProps): ReactElement {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { lengthUnit, paceMPerMin } = useSettings().settings;
   const [size, handleLayout] = useLayoutSize({ width: 328, height: 200 });
   const dialSizeDp = computeDialSizeDp(size);
@@ -97,13 +115,20 @@ export function DialArea({
   const { lengthM, cost } = sumSteps(getRemainingSteps(session));
   const distance = formatLength(lengthM, lengthUnit);
   const duration = formatDuration(estimateMinutes(cost, paceMPerMin));
+  const openFullMap = (): void => navigation.navigate('SessionMap');
 
   return (
     <View onLayout={handleLayout} style={styles.area}>
       {hasDial && (
         <>
           <View style={[StyleSheet.absoluteFill, styles.dial]}>
-            <MapDial session={session} step={step} caveMap={caveMap} sizeDp={dialSizeDp} />
+            <MapDial
+              session={session}
+              step={step}
+              caveMap={caveMap}
+              sizeDp={dialSizeDp}
+              onPress={openFullMap}
+            />
           </View>
           <View style={styles.row}>
             <Figure value={distance} label="to go" />
@@ -112,19 +137,23 @@ export function DialArea({
         </>
       )}
       <View style={[styles.row, styles.bottomRow]}>
-        <CornerButton
+        <CaptionedButton
           label="Steps"
           icon={ListOrdered}
           isDisabled={session.isTouchLocked}
           onPress={onShowSteps}
         />
         {!hasDial && (
-          <AppText
-            variant="captionBold"
-            align="center"
-          >{`${distance} to go\n${duration} left`}</AppText>
+          <CaptionedButton
+            label="Open the full map"
+            caption={`${distance} · ${duration}`}
+            icon={MapIcon}
+            isWide
+            isDisabled={session.isTouchLocked}
+            onPress={openFullMap}
+          />
         )}
-        <CornerButton
+        <CaptionedButton
           label="Way blocked"
           icon={Ban}
           isDisabled={session.isTouchLocked || isCurrentStepBlocked(session)}
@@ -156,5 +185,6 @@ const useStyles = createStyleHook(({ colors, borderWidth }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wideButton: { flex: 1, marginHorizontal: SPACING.sm },
   label: { fontSize: 12, lineHeight: 15, textAlign: 'center' },
 }));

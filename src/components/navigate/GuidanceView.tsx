@@ -3,18 +3,28 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext';
 import type { HandsFree } from '../../hooks/useHandsFree';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSessionCaveMap } from '../../hooks/useSessionCaveMap';
 import { useSessionDispatch } from '../../hooks/useSessionDispatch';
+import { useSessionNotice } from '../../hooks/useSessionNotice';
 import type { RouteStep } from '../../lib/routing';
 import { reportBlockage, undoBlockage, type Session } from '../../lib/session';
 import { SPACING } from '../../styles/theme';
+import { DoublePressGuard } from '../common/DoublePressGuard';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { AdvanceButtons } from './AdvanceButtons';
 import { DialArea } from './DialArea';
 import { SessionControls } from './SessionControls';
 import { SessionNotice } from './SessionNotice';
-import { StepInstruction } from './StepInstruction';
+import { StepInstruction, type InstructionLayout } from './StepInstruction';
 import { StepListSheet } from './StepListSheet';
+
+function getInstructionLayout(isShortWindow: boolean, hasNotice: boolean): InstructionLayout {
+  if (!isShortWindow) {
+    return 'tall';
+  }
+  return hasNotice ? 'compact' : 'short';
+}
 
 interface GuidanceViewProps {
   session: Session;
@@ -26,7 +36,10 @@ interface GuidanceViewProps {
 export function GuidanceView({ session, step, handsFree }: GuidanceViewProps): ReactElement {
   const { updateSession } = useSession();
   const dispatch = useSessionDispatch();
-  const { caveMap, loadResult } = useSessionCaveMap(session);
+  const sessionCaveMap = useSessionCaveMap(session);
+  const { caveMap } = sessionCaveMap;
+  const notice = useSessionNotice(session, sessionCaveMap, handsFree);
+  const layout = getInstructionLayout(useIsShortWindow(), notice !== null);
   const [isStepListOpen, setIsStepListOpen] = useState(false);
 
   function handleUndoBlockage(): void {
@@ -42,13 +55,16 @@ export function GuidanceView({ session, step, handsFree }: GuidanceViewProps): R
   return (
     <>
       <View style={styles.guidance}>
-        <StepInstruction session={session} step={step} />
-        <SessionNotice
-          session={session}
-          handsFree={handsFree}
-          isCaveUnreadable={loadResult.status === 'error'}
-          onUndoBlockage={handleUndoBlockage}
-        />
+        <StepInstruction session={session} step={step} layout={layout} />
+        {notice && (
+          <SessionNotice
+            notice={notice}
+            isCompact={layout === 'compact'}
+            isTouchLocked={session.isTouchLocked}
+            onUndoBlockage={handleUndoBlockage}
+            onDismissSuspension={handsFree.dismissSuspension}
+          />
+        )}
         <DialArea
           session={session}
           step={step}
@@ -63,13 +79,15 @@ export function GuidanceView({ session, step, handsFree }: GuidanceViewProps): R
         <SessionControls session={session} deadlineMs={handsFree.deadlineMs} />
         <AdvanceButtons session={session} />
       </ScreenFooter>
-      {isStepListOpen && (
+      {isStepListOpen ? (
         <StepListSheet
           session={session}
           onSelectIndex={handleSelectIndex}
           onUndoBlockage={handleUndoBlockage}
           onClose={() => setIsStepListOpen(false)}
         />
+      ) : (
+        !session.isTouchLocked && <DoublePressGuard />
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
@@ -50,11 +49,11 @@ interface MapDialProps {
   step: RouteStep;
   caveMap: CaveMap;
   sizeDp: number;
+  onPress: () => void;
 }
 
 /** The map inside the compass ring. It is north up unless the heading is trustworthy. */
-export function MapDial({ session, step, caveMap, sizeDp }: MapDialProps): ReactElement {
-  const navigation = useNavigation();
+export function MapDial({ session, step, caveMap, sizeDp, onPress }: MapDialProps): ReactElement {
   const { status, headingDeg } = useCompass(session.state === 'active');
   const lines = useMemo(() => buildSessionLines(session, caveMap), [session, caveMap]);
   const { northOffsetDeg, declinationDeg, metresPerPixel } = session.cave;
@@ -62,11 +61,7 @@ export function MapDial({ session, step, caveMap, sizeDp }: MapDialProps): React
 
   return (
     <View style={styles.container}>
-      <Touchable
-        aria-label="Open the full map"
-        disabled={session.isTouchLocked}
-        onPress={() => navigation.navigate('SessionMap')}
-      >
+      <Touchable aria-label="Open the full map" disabled={session.isTouchLocked} onPress={onPress}>
         <CompassDial
           sizeDp={sizeDp}
           headingDeg={hasHeading ? headingDeg : null}

@@ -1,36 +1,37 @@
 import type { ReactElement } from 'react';
 
-import type { HandsFree } from '../../hooks/useHandsFree';
-import { getSessionNotice, type Session } from '../../lib/session';
+import { useSaveFailure } from '../../context/SaveStatusContext';
+import type { Notice } from '../../lib/session';
 import { Banner } from '../common/Banner';
 
 interface SessionNoticeProps {
-  session: Session;
-  handsFree: HandsFree;
-  isCaveUnreadable: boolean;
+  notice: Notice;
+  isCompact: boolean;
+  isTouchLocked: boolean;
   onUndoBlockage: () => void;
+  onDismissSuspension: () => void;
 }
 
 export function SessionNotice({
-  session,
-  handsFree,
-  isCaveUnreadable,
+  notice: { tone, message, detail, action },
+  isCompact,
+  isTouchLocked,
   onUndoBlockage,
-}: SessionNoticeProps): ReactElement | null {
-  const notice = getSessionNotice(session, { ...handsFree, isCaveUnreadable });
-  if (!notice) {
-    return null;
-  }
-  const actions = {
-    undoBlockage: { label: 'Undo', size: 'large', onPress: onUndoBlockage },
-    dismissSuspension: { label: 'OK', size: 'large', onPress: handsFree.dismissSuspension },
-  } as const;
+  onDismissSuspension,
+}: SessionNoticeProps): ReactElement {
+  const saveFailure = useSaveFailure();
+  const buttons = {
+    undoBlockage: { label: 'Undo', onPress: onUndoBlockage },
+    dismissSuspension: { label: 'OK', onPress: onDismissSuspension },
+    retrySave: { label: 'Retry', onPress: () => saveFailure?.retry() },
+  };
   return (
     <Banner
-      tone={notice.tone}
-      message={notice.message}
-      detail={notice.detail}
-      action={notice.action && !session.isTouchLocked ? actions[notice.action] : undefined}
+      tone={tone}
+      message={message}
+      detail={detail}
+      isCompact={isCompact}
+      action={action && !isTouchLocked ? { ...buttons[action], size: 'large' } : undefined}
     />
   );
 }

@@ -3,7 +3,12 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeDestination, describeProgress, type Session } from '../../lib/session';
+import {
+  describeDestination,
+  describeProgress,
+  getCurrentStep,
+  type Session,
+} from '../../lib/session';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { EscapeButton } from '../common/EscapeButton';
@@ -49,6 +54,8 @@ export function SessionScreen({ session, children }: SessionScreenProps): ReactE
       subtitle={describeDestination(session)}
       backButton="close"
       backLabel="End navigation"
+      // Guidance has room for one notice, and ranks a failed write among the others.
+      hasSaveFailureBanner={getCurrentStep(session) === undefined}
       actions={
         isTouchLocked ? <HoldEscapeButton caveId={caveId} /> : <EscapeButton caveId={caveId} />
       }

@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 
 import { listStepHazardNames, type RouteStep } from '../../lib/routing';
 import type { Palette } from '../../styles/palettes';
+import { MAX_FONT_SCALE } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 
 interface Detail {
@@ -15,6 +16,7 @@ interface StepDetailsProps {
   turnText?: string;
   /** The note comes last, so that it is truncated before a hazard is. */
   numberOfLines?: number;
+  maxFontScale?: number;
 }
 
 /** The turn, the hazards and the note of a step, as one paragraph. */
@@ -22,6 +24,7 @@ export function StepDetails({
   step,
   turnText = '',
   numberOfLines,
+  maxFontScale = MAX_FONT_SCALE,
 }: StepDetailsProps): ReactElement | null {
   const allDetails: Detail[] = [
     { text: turnText, color: 'accentText', variant: 'bodyBold' },
@@ -37,11 +40,15 @@ export function StepDetails({
     return null;
   }
   return (
-    <AppText color="textSecondary" numberOfLines={numberOfLines}>
+    <AppText
+      color="textSecondary"
+      numberOfLines={numberOfLines}
+      maxFontSizeMultiplier={maxFontScale}
+    >
       {details.map(({ text, color, variant }, index) => (
         <Fragment key={index}>
           {index > 0 && ' · '}
-          <AppText variant={variant} color={color}>
+          <AppText variant={variant} color={color} maxFontSizeMultiplier={maxFontScale}>
             {text}
           </AppText>
         </Fragment>

@@ -10,7 +10,7 @@ import {
   isPositionEstimated,
   type Session,
 } from '../../lib/session';
-import { SPACING } from '../../styles/theme';
+import { MAX_FONT_SCALE, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { StepDetails } from './StepDetails';
@@ -21,17 +21,31 @@ const HEADLINE_HEIGHT_DP = 36;
 /** An upper estimate of the mean character width of the step text, in ems. */
 const CHARACTER_WIDTH_EM = 0.54;
 
-/** A window at least this tall has room for a longer note. */
-const TALL_WINDOW_HEIGHT_DP = 760;
+/** A line count of undefined is unlimited. One line of details holds the turn and every hazard. */
+const LAYOUTS = {
+  complete: { nameLineCount: undefined, detailLineCount: undefined, maxFontScale: MAX_FONT_SCALE },
+  tall: { nameLineCount: 1, detailLineCount: 4, maxFontScale: MAX_FONT_SCALE },
+  short: { nameLineCount: 1, detailLineCount: 2, maxFontScale: MAX_FONT_SCALE },
+  compact: { nameLineCount: 1, detailLineCount: 1, maxFontScale: 1 },
+};
+
+export type InstructionLayout = keyof typeof LAYOUTS;
 
 interface StepInstructionProps {
   session: Session;
   step: RouteStep;
+  layout: InstructionLayout;
 }
 
-export function StepInstruction({ session, step }: StepInstructionProps): ReactElement {
+export function StepInstruction({ session, step, layout }: StepInstructionProps): ReactElement {
   const { lengthUnit } = useSettings().settings;
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { nameLineCount, detailLineCount, maxFontScale } = LAYOUTS[layout];
+  const nameProps = {
+    numberOfLines: nameLineCount,
+    maxFontSizeMultiplier: maxFontScale,
+    style: styles.name,
+  };
   const { waypoints } = session.itinerary;
   const currentName = waypoints[session.currentIndex].name;
   const nextName = waypoints[session.currentIndex + 1].name;
@@ -53,26 +67,31 @@ export function StepInstruction({ session, step }: StepInstructionProps): ReactE
         >
           {headline}
         </AppText>
-        <View accessible aria-label={`From ${currentName} to ${nextName}`} style={styles.waypoints}>
-          <AppText color="textSecondary" numberOfLines={1} style={styles.name}>
+        <View
+          accessible
+          aria-label={`From ${currentName} to ${nextName}`}
+          style={[styles.waypoints, layout === 'complete' && styles.wrapping]}
+        >
+          <AppText color="textSecondary" {...nameProps}>
             {currentName}
           </AppText>
           <View>
             <Icon icon={ArrowRight} color="textSecondary" size={18} />
           </View>
-          <AppText variant="bodyBold" numberOfLines={1} style={styles.name}>
+          <AppText variant="bodyBold" {...nameProps}>
             {nextName}
           </AppText>
         </View>
         {isPositionEstimated(session) && (
-          <AppText variant="captionBold" color="warningText" numberOfLines={1}>
+          <AppText variant="captionBold" color="warningText" maxFontSizeMultiplier={maxFontScale}>
             Position estimated by the timer
           </AppText>
         )}
         <StepDetails
           step={step}
           turnText={turnDeg === null ? undefined : describeTurn(turnDeg)}
-          numberOfLines={height >= TALL_WINDOW_HEIGHT_DP ? 4 : 2}
+          numberOfLines={detailLineCount}
+          maxFontScale={maxFontScale}
         />
       </View>
     </View>
@@ -85,5 +104,6 @@ const styles = StyleSheet.create({
   instruction: { gap: 2 },
   headline: { lineHeight: HEADLINE_HEIGHT_DP },
   waypoints: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   name: { flexShrink: 1, fontSize: 17 },
 });

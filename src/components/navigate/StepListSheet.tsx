@@ -17,6 +17,9 @@ import { StepDetails } from './StepDetails';
 /** The list starts this many waypoints before the current one. */
 const PRECEDING_WAYPOINT_COUNT = 1;
 
+/** Each press of "Show earlier steps" adds this many, so that the nearest stay in view. */
+const EARLIER_PAGE_SIZE = 4;
+
 interface StepListSheetProps {
   session: Session;
   onSelectIndex: (index: number) => void;
@@ -93,7 +96,11 @@ export function StepListSheet({
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           firstIndex > 0 ? (
-            <Button label="Show earlier steps" variant="text" onPress={() => setFirstIndex(0)} />
+            <Button
+              label="Show earlier steps"
+              variant="text"
+              onPress={() => setFirstIndex(Math.max(0, firstIndex - EARLIER_PAGE_SIZE))}
+            />
           ) : null
         }
         style={styles.text}

@@ -6,8 +6,13 @@ import type { Session } from './types';
 
 const DESTINATION_PREFIXES = { node: 'To', exit: 'Escape to', refuge: 'Refuge:' };
 
+/** Above this count, the word "Waypoint" would push the figures out of the header. */
+const MAX_LABELLED_WAYPOINT_COUNT = 99;
+
 export function describeProgress({ currentIndex, itinerary }: Session): string {
-  return `Waypoint ${currentIndex + 1} of ${itinerary.waypoints.length}`;
+  const waypointCount = itinerary.waypoints.length;
+  const figures = `${currentIndex + 1} of ${waypointCount}`;
+  return waypointCount > MAX_LABELLED_WAYPOINT_COUNT ? figures : `Waypoint ${figures}`;
 }
 
 export function describeDestination(session: Session): string {

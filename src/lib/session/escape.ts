@@ -3,6 +3,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { getNodeName } from '../cave/names';
 import type { CaveMap, CaveNode } from '../cave/types';
 import {
+  buildCaveGraph,
   findNearestRefuge,
   planEscape,
   type CaveGraph,
@@ -10,7 +11,13 @@ import {
   type Waypoint,
 } from '../routing';
 import { createSession, type SessionOptions } from './createSession';
-import { getConfirmedIndex, getLastMoveAt, isPositionEstimated } from './progress';
+import {
+  getConfirmedIndex,
+  getCurrentWaypoint,
+  getLastMoveAt,
+  hasHighFloodRiskAhead,
+  isPositionEstimated,
+} from './progress';
 import type { Session } from './types';
 
 /** An ended session counts as part of the current trip for this long after its last move. */
@@ -109,6 +116,19 @@ export function planEscapeOptions(
     isAtRefuge,
     offers: refugePath ? [...offers, createOffer(graph, 'refuge', refugePath)] : offers,
   };
+}
+
+/**
+ * True if an escape has high flood risk ahead that a new escape from the current waypoint would
+ * avoid. That can happen once the caver is past the passage that made the risk unavoidable.
+ */
+export function hasDrierWayOut(session: Session, { nodes, passages }: CaveMap): boolean {
+  if (session.goal.type !== 'exit' || !hasHighFloodRiskAhead(session)) {
+    return false;
+  }
+  const { nodeId } = getCurrentWaypoint(session);
+  const plan = planEscape(buildCaveGraph(nodes, passages), nodeId, session.blockedPassageIds);
+  return plan.status === 'found' && !plan.crossesHighFloodRisk;
 }
 
 /** `options.handsFreeMode` is that of the previous session. Timed advance does not carry over. */

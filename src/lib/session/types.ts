@@ -67,3 +67,10 @@ export interface Session {
   handsFreeMode: HandsFreeMode;
   isTouchLocked: boolean;
 }
+
+export interface Notice {
+  tone: 'info' | 'warning' | 'danger';
+  message: string;
+  detail?: string;
+  action?: 'undoBlockage' | 'dismissSuspension' | 'retrySave';
+}

@@ -34,6 +34,12 @@ test('no turn is given after a step that has no bearing', () => {
   expect(getCurrentTurnDeg(buildSessionAt(1, caveMap))).toBeNull();
 });
 
+test('no turn is given after a pitch', () => {
+  const caveMap = buildTripCave({ passages: { 'A-B': { type: 'pitch' } } });
+
+  expect(getCurrentTurnDeg(buildSessionAt(1, caveMap))).toBeNull();
+});
+
 test('no turn is given at the start of a detour', () => {
   expect(getCurrentTurnDeg(reportBlockage(buildSessionAt(1), buildTripCave()))).toBeNull();
 });
@@ -55,7 +61,13 @@ test.each([
 test('a suspension does not displace the flood warning of an escape', () => {
   const caveMap = buildTripCave({ passages: { 'E-F': { floodRisk: 'high' } } });
   const session = { ...buildSessionAt(1, caveMap), goal: { type: 'exit' as const } };
-  const conditions = { wasSuspended: true, isShakeUnavailable: false, isCaveUnreadable: false };
+  const conditions = {
+    wasSuspended: true,
+    isShakeUnavailable: false,
+    isCaveUnreadable: false,
+    hasDrierWayOut: false,
+    saveFailureMessage: null,
+  };
 
   expect(getSessionNotice(session, conditions)).toMatchObject({
     message: 'Every way out crosses high flood risk',

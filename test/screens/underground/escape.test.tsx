@@ -107,6 +107,20 @@ describe('outcomes', () => {
     expectText(FLOOD_WARNING);
   });
 
+  test('past the unavoidable flood risk, a drier way out is pointed out', async () => {
+    const passages = {
+      'D-E': { floodRisk: 'high' },
+      'B-C': { floodRisk: 'high', lengthM: 1 },
+    } as const;
+    await openEscape(5, buildTripCave({ passages }));
+    await pressControl(CONFIRM);
+    expectText(FLOOD_WARNING);
+    await pressControl('Next');
+
+    expectNoText(FLOOD_WARNING);
+    expectText(/Press Escape for a drier way/);
+  });
+
   test('the nearest refuge is offered beside a flooded way out', async () => {
     const passages = { 'A-B': { floodRisk: 'high' } } as const;
     await openEscape(4, buildTripCave({ nodes: REFUGE_AT_F, passages }));
@@ -216,6 +230,25 @@ describe('failures', () => {
 
     expectText('Escape to A');
     expectText('Walk 10 m, bearing 270°');
+  });
+
+  test('an escape starts while a read of the cave never completes', async () => {
+    const { services } = await openNavigateWithUnreadableCave(4);
+    services.keyValueStore.getMany = () => new Promise(() => {});
+    await pressControl('Escape');
+    await pressControl(CONFIRM);
+
+    expectStep('D', 'C');
+  });
+
+  test('Retry keeps the position that the caver chose', async () => {
+    const { services } = await openNavigateWithUnreadableCave(4);
+    await pressControl('Escape');
+    await pressControl('Next waypoint: E');
+    services.keyValueStore.unreadableKeys.clear();
+    await pressControl('Retry');
+
+    expect(screen.getByLabelText('Next waypoint: E')).toBeChecked();
   });
 
   test('Retry loads the whole cave once storage recovers', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { PALETTES } from '../../../src/styles/palettes';
 import { pressControl } from '../../support/renderApp';
-import { buildTripCave } from '../../support/sessionBuilders';
+import { buildLinearCave, buildTripCave } from '../../support/sessionBuilders';
 import {
   expectNoText,
   expectText,
@@ -66,6 +66,15 @@ describe('guidance', () => {
     expectNoText('I am here');
   });
 
+  test('earlier steps of a long route are shown from the nearest', async () => {
+    await openNavigate({ waypoint: 300, caveMap: buildLinearCave(400) });
+    await pressControl('Steps');
+    await pressControl('Show earlier steps');
+    await pressControl('I am here: waypoint 297, Station 297');
+
+    expectText('297 of 400');
+  });
+
   test('a paused session is restored paused', async () => {
     const app = await openNavigate({ waypoint: 2 });
     await pressControl('Pause');
@@ -88,6 +97,16 @@ describe('guidance', () => {
 
     expectText('Waypoint 2 of 6');
     expectText(/Not saved/);
+  });
+
+  test('a failed write can be retried from its notice', async () => {
+    const { services } = await openNavigate();
+    services.keyValueStore.failWrites = true;
+    await pressControl('Next');
+    services.keyValueStore.failWrites = false;
+    await pressControl('Retry');
+
+    expectNoText(/Not saved/);
   });
 
   test('advances while the cave is unreadable', async () => {

@@ -1,27 +1,25 @@
 import { hasSkippedViaNodes } from './blockages';
-import type { EscapeOptions } from './escape';
+import { getExitFloodWarning } from './escapeNotice';
 import { getRemainingSteps, hasBlockedStepAhead, hasHighFloodRiskAhead } from './progress';
 import { describeNewHazards } from './stepGuidance';
-import type { Detour, Session } from './types';
-
-export const NO_EXIT_MESSAGE = 'No exit marked on this map';
-
-export interface Notice {
-  tone: 'info' | 'warning' | 'danger';
-  message: string;
-  detail?: string;
-  action?: 'undoBlockage' | 'dismissSuspension';
-}
+import type { Detour, Notice, Session } from './types';
 
 export interface NoticeConditions {
   wasSuspended: boolean;
   isShakeUnavailable: boolean;
   isCaveUnreadable: boolean;
+  hasDrierWayOut: boolean;
+  /** Null unless a write has failed. */
+  saveFailureMessage: string | null;
 }
 
-/** Without the whole map, nothing is known about the other ways out. */
-function getExitFloodWarning(isCaveUnreadable: boolean): string {
-  return `${isCaveUnreadable ? 'This' : 'Every'} way out crosses high flood risk`;
+function getFloodWarning({ goal }: Session, conditions: NoticeConditions): string {
+  if (goal.type === 'refuge') {
+    return 'The way to the refuge crosses high flood risk';
+  }
+  return conditions.hasDrierWayOut
+    ? 'High flood risk ahead. Press Escape for a drier way.'
+    : getExitFloodWarning(conditions.isCaveUnreadable);
 }
 
 function getDetourNotice(session: Session, detour: Detour): Notice {
@@ -47,6 +45,9 @@ function getStatusNotice(session: Session, conditions: NoticeConditions): Notice
   if (session.detour?.startIndex === session.currentIndex) {
     return getDetourNotice(session, session.detour);
   }
+  if (conditions.saveFailureMessage !== null) {
+    return { tone: 'warning', message: conditions.saveFailureMessage, action: 'retrySave' };
+  }
   if (conditions.isShakeUnavailable) {
     return { tone: 'warning', message: 'This phone can’t detect a shake' };
   }
@@ -71,44 +72,8 @@ export function getSessionNotice(session: Session, conditions: NoticeConditions)
   }
   return {
     tone: 'warning',
-    message:
-      session.goal.type === 'exit'
-        ? getExitFloodWarning(conditions.isCaveUnreadable)
-        : 'The way to the refuge crosses high flood risk',
+    message: getFloodWarning(session, conditions),
     detail: statusNotice?.message,
     action: statusNotice?.action,
   };
-}
-
-function getShelterAdvice({ isAtRefuge, offers }: EscapeOptions): string | undefined {
-  if (isAtRefuge) {
-    return 'You are at a refuge. You can wait here.';
-  }
-  return offers.length === 0
-    ? 'If water is rising, climb to a high, dry place and wait.'
-    : undefined;
-}
-
-/** Returns what the Escape screen says about `options`, or null if the offer speaks for itself. */
-export function getEscapeNotice(options: EscapeOptions, isCaveUnreadable: boolean): Notice | null {
-  const detail = getShelterAdvice(options);
-  switch (options.status) {
-    case 'noPosition':
-    case 'safe':
-      return null;
-    case 'atExit':
-      return { tone: 'info', message: 'You are already at an exit' };
-    case 'highFloodRisk':
-      return { tone: 'warning', message: getExitFloodWarning(isCaveUnreadable), detail };
-    case 'unreachable':
-    case 'noExit': {
-      const message =
-        options.status === 'noExit' ? NO_EXIT_MESSAGE : 'No exit can be reached from here';
-      return {
-        tone: 'warning',
-        message: isCaveUnreadable ? 'No way out along your route' : message,
-        detail,
-      };
-    }
-  }
 }
