@@ -8,6 +8,8 @@ export interface Drawing {
   /** Centrelines. Passages that touch are drawn as one open space. */
   passages: Point[][];
   passageWidthPx: number;
+  paperColour?: string;
+  wallColour?: string;
   /** The colour between the walls; the paper's by default. */
   fillColour?: string;
   /** Leaves the ends of passages without a wall, like entrances. */
@@ -58,12 +60,13 @@ export function drawShadow(): string {
 
 /** Returns the drawing as a PNG file's bytes. */
 export function renderDrawing(drawing: Drawing): Promise<Buffer> {
-  const { width, height, passages, passageWidthPx, fillColour = 'white', overlay = '' } = drawing;
+  const { width, height, passages, passageWidthPx, overlay = '' } = drawing;
+  const { paperColour = 'white', wallColour = 'black', fillColour = paperColour } = drawing;
   const cap = drawing.hasOpenEnds ? 'butt' : 'round';
   const outerWidthPx = passageWidthPx + 2 * WALL_WIDTH_PX;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-    <rect width="100%" height="100%" fill="white"/>
-    ${passages.map(points => drawStroke(points, 'black', outerWidthPx, cap)).join('')}
+    <rect width="100%" height="100%" fill="${paperColour}"/>
+    ${passages.map(points => drawStroke(points, wallColour, outerWidthPx, cap)).join('')}
     ${passages.map(points => drawStroke(points, fillColour, passageWidthPx)).join('')}
     ${overlay}
   </svg>`;

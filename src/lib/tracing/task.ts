@@ -4,7 +4,7 @@ import type { TracingOptions } from './types';
 export type Task<Result = void> = Generator<number | void, Result, void>;
 
 /** Android resumes a timer on the next frame, so a shorter slice would idle for much of the time. */
-const TIME_SLICE_MS = 24;
+const TIME_SLICE_MS = 20;
 
 /** Loop iterations between two yields of a per-pixel loop. */
 export const PIXELS_PER_CHUNK = 2048;

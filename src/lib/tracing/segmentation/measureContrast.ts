@@ -7,7 +7,9 @@ import { estimatePaper, PAPER_BLOCK_PX, type PaperColours } from './estimatePape
 const MIN_CONTRAST = 0.07;
 const MIN_CONTRAST_TO_NOISE_RATIO = 3;
 /** Fill differs from grey by this much between its strongest and weakest channel. */
-const MIN_FILL_CHROMA = 0.14;
+const MIN_FILL_CHROMA = 0.075;
+/** Darker pixels need more, because grey ink on tinted paper differs from the paper in hue too. */
+const CHROMA_PER_DARKNESS = 0.25;
 /** A coloured pixel that is darker than this is ink drawn over fill. */
 const MIN_FILL_BRIGHTNESS = 0.45;
 
@@ -44,7 +46,8 @@ function measureSpan(
     const blue = data[offset + 2] / paperBlue;
     const brightness = Math.max(red, green, blue);
     const chroma = brightness - Math.min(red, green, blue);
-    if (chroma >= MIN_FILL_CHROMA && brightness >= MIN_FILL_BRIGHTNESS) {
+    const minChroma = MIN_FILL_CHROMA + CHROMA_PER_DARKNESS * Math.max(0, 1 - brightness);
+    if (chroma >= minChroma && brightness >= MIN_FILL_BRIGHTNESS) {
       fill[offset >> 2] = 1;
     } else if (brightness < blankRatio) {
       darkness[offset >> 2] = (1 - brightness) * 255;
