@@ -113,6 +113,16 @@ describe('suggestNetwork', () => {
     expect(listDegrees(await suggestFor([MAIN_PASSAGE, oxbow]))).toEqual([1, 1, 3, 3]);
   });
 
+  it('keeps a loop through a squeeze whose walls merge into one line', async () => {
+    const overlay = [
+      drawStroke(createPolyline([232, 199], [548, 161]), 'black', 6, 'butt'),
+      drawStroke(createPolyline([220, 200], [384, 181]), 'white', 3, 'butt'),
+      drawStroke(createPolyline([389, 180], [560, 160]), 'white', 3, 'butt'),
+    ].join('');
+
+    expect(listDegrees(await suggestFor([MAIN_PASSAGE], { overlay }))).toEqual([1, 1, 3, 3]);
+  });
+
   it('gives a ring two nodes, so that no passage ends where it starts', async () => {
     const ring = createPolyline([200, 150], [600, 170], [560, 450], [220, 420], [200, 150]);
 

@@ -45,13 +45,14 @@ export function* reconnectDeadEnds(
   const stepCount = MAX_LINK_LENGTH * getSheetSizePx(survey);
   const isDrawn = (index: number): boolean => passageMask[index] === 1 || ink[index] === 1;
   const isCentreline = (index: number): boolean => skeleton[index] === 1;
+  const isOpen = (index: number): boolean => passageMask[index] === 1 || isCentreline(index);
   for (const vertex of graph.vertices) {
     // A dead end in a wide passage is a real end, not a squeeze.
     if (vertex.edges.length !== 1 || vertex.radiusPx > stepCount / 4) {
       continue;
     }
     const tip = getPixelIndex(survey, vertex.point);
-    const connected = yield* floodFrom(offsets, tip, 4 * stepCount, isCentreline);
+    const connected = yield* floodFrom(offsets, tip, 2 * stepCount, isOpen);
     const predecessors = yield* floodFrom(offsets, tip, stepCount, isDrawn);
     let index = Array.from(predecessors.keys()).find(
       pixel => isCentreline(pixel) && !connected.has(pixel),

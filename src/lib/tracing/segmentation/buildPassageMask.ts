@@ -9,7 +9,7 @@ const MAX_BOULDER_SIZE_M = 1;
 /** The limits of that edge, as fractions of the sheet. */
 const MAX_BOULDER_SIZE_RANGE: SheetRange = [0.007, 0.025];
 /** A hole thinner than this is a line within a passage, such as the blurred edge of a stream. */
-const MAX_SLIVER_THICKNESS_PX = 3;
+const MAX_SLIVER_THICKNESS_PX = 4;
 
 function copyStates(
   mask: Uint8Array,
