@@ -2,17 +2,9 @@ import { useSyncExternalStore } from 'react';
 
 import { useDataStore, useObservable } from './DataContext';
 
-export interface SaveStatusValue {
-  status: 'saved' | 'saving' | 'failed';
-  isDiskFull: boolean;
-  retry(): void;
-}
-
-export function useSaveStatus(): SaveStatusValue {
-  const { writeQueue } = useDataStore();
-  const status = useObservable(writeQueue.status);
-  const isDiskFull = status === 'diskFull';
-  return { status: isDiskFull ? 'failed' : status, isDiskFull, retry: writeQueue.retryWrites };
+export function useSaveStatus(): { status: 'saved' | 'saving' | 'failed' } {
+  const status = useObservable(useDataStore().writeQueue.status);
+  return { status: status === 'diskFull' ? 'failed' : status };
 }
 
 const FAILURE_TEXTS = {

@@ -1,7 +1,13 @@
 import { useMemo } from 'react';
 
 import { useSaveFailure } from '../context/SaveStatusContext';
-import { getSessionNotice, hasDrierWayOut, type Notice, type Session } from '../lib/session';
+import {
+  getSessionNotice,
+  hasDrierWayOut,
+  isSnapshotOutdated,
+  type Notice,
+  type Session,
+} from '../lib/session';
 import type { HandsFree } from './useHandsFree';
 import type { SessionCaveMap } from './useSessionCaveMap';
 
@@ -11,11 +17,18 @@ export function useSessionNotice(
   { wasSuspended, isShakeUnavailable }: HandsFree,
 ): Notice | null {
   const saveFailure = useSaveFailure();
+  const mapConditions = useMemo(
+    () => ({
+      isSnapshotOutdated: isSnapshotOutdated(session, caveMap),
+      hasDrierWayOut: hasDrierWayOut(session, caveMap),
+    }),
+    [session, caveMap],
+  );
   return getSessionNotice(session, {
+    ...mapConditions,
     wasSuspended,
     isShakeUnavailable,
     isCaveUnreadable,
-    hasDrierWayOut: useMemo(() => hasDrierWayOut(session, caveMap), [session, caveMap]),
     saveFailureMessage: saveFailure?.message ?? null,
   });
 }

@@ -4,7 +4,7 @@ import type { KeyValueStore } from '../services/keyValueStore';
 import { getChunkKey, getChunkKeyPrefix } from './keys';
 import { RecordError } from './RecordError';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Android cannot read a value of more than 1 to 2 MB. */
 export const MAX_VALUE_BYTES = 512 * 1024;

@@ -17,7 +17,8 @@ import type { CaveSummary } from './types';
 // These schemas reject what would crash a screen or mislead the router. Input limits, such as the
 // length of a label, belong to the forms: exceeding one must never make a map unreadable.
 
-export const finiteNumberSchema = v.pipe(v.number(), v.finite());
+const finiteNumberSchema = v.pipe(v.number(), v.finite());
+
 export const magnitudeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 export const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());

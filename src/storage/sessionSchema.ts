@@ -55,7 +55,6 @@ const logEntrySchema = v.object({
 });
 
 const detourSchema = v.object({
-  blockedPassageId: v.string(),
   startIndex: indexSchema,
   previousItinerary: itinerarySchema,
 });

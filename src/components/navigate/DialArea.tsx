@@ -6,20 +6,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
-import { createStyleHook } from '../../hooks/createStyleHook';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { CaveMap } from '../../lib/cave/types';
 import type { Size } from '../../lib/map/types';
 import { estimateMinutes, type RouteStep } from '../../lib/routing';
 import { getRemainingSteps, isCurrentStepBlocked, sumSteps, type Session } from '../../lib/session';
 import { formatDuration, formatLength } from '../../lib/units';
-import { RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
-import { Icon, type IconComponent } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { CAPTIONED_BUTTON_SIZE, CaptionedButton } from './CaptionedButton';
 import { DIAL_CAPTION_HEIGHT_DP, MapDial } from './MapDial';
 
-const CORNER_SIZE = { width: 84, height: TOUCH_TARGET.large };
 const HEADING_MARK_HEIGHT_DP = 6;
 
 /** Below this size a button with the figures replaces the dial. */
@@ -29,8 +25,8 @@ const MIN_DIAL_SIZE_DP = 88;
 function computeDialSizeDp({ width, height }: Size): number {
   const dialHeight = height - DIAL_CAPTION_HEIGHT_DP - HEADING_MARK_HEIGHT_DP;
   const cornerDistance = Math.hypot(
-    width / 2 - CORNER_SIZE.width,
-    Math.max(0, dialHeight / 2 + DIAL_CAPTION_HEIGHT_DP - CORNER_SIZE.height),
+    width / 2 - CAPTIONED_BUTTON_SIZE.width,
+    Math.max(0, dialHeight / 2 + DIAL_CAPTION_HEIGHT_DP - CAPTIONED_BUTTON_SIZE.height),
   );
   return Math.floor(Math.min(width, dialHeight, 2 * cornerDistance));
 }
@@ -42,7 +38,6 @@ interface FigureProps {
 }
 
 function Figure({ value, label, align }: FigureProps): ReactElement {
-  const styles = useStyles();
   return (
     <View accessible>
       <AppText variant="bodyBold" align={align} maxFontSizeMultiplier={1} style={styles.figure}>
@@ -52,41 +47,6 @@ function Figure({ value, label, align }: FigureProps): ReactElement {
         {label}
       </AppText>
     </View>
-  );
-}
-
-interface CaptionedButtonProps {
-  label: string;
-  /** Defaults to `label`. */
-  caption?: string;
-  isWide?: boolean;
-  icon: IconComponent;
-  isDisabled: boolean;
-  onPress: () => void;
-}
-
-function CaptionedButton({
-  label,
-  caption = label,
-  isWide = false,
-  icon,
-  isDisabled,
-  onPress,
-}: CaptionedButtonProps): ReactElement {
-  const styles = useStyles();
-  const color = isDisabled ? 'onDisabled' : 'text';
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.button, isWide && styles.wideButton]}
-    >
-      <Icon icon={icon} color={color} size={20} />
-      <AppText variant="captionBold" color={color} maxFontSizeMultiplier={1} style={styles.label}>
-        {caption}
-      </AppText>
-    </Touchable>
   );
 }
 
@@ -106,7 +66,6 @@ export function DialArea({
   onShowSteps,
   onReportBlockage,
 }: DialAreaProps): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { lengthUnit, paceMPerMin } = useSettings().settings;
   const [size, handleLayout] = useLayoutSize({ width: 328, height: 200 });
@@ -164,8 +123,8 @@ export function DialArea({
   );
 }
 
-const useStyles = createStyleHook(({ colors, borderWidth }) => ({
-  area: { flexGrow: 1, flexBasis: CORNER_SIZE.height },
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, flexBasis: CAPTIONED_BUTTON_SIZE.height },
   dial: { justifyContent: 'center', paddingTop: HEADING_MARK_HEIGHT_DP },
   row: {
     flexDirection: 'row',
@@ -175,16 +134,4 @@ const useStyles = createStyleHook(({ colors, borderWidth }) => ({
   },
   bottomRow: { marginTop: 'auto' },
   figure: { fontSize: 19 },
-  button: {
-    ...CORNER_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: RADII.card,
-    borderWidth,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  wideButton: { flex: 1, marginHorizontal: SPACING.sm },
-  label: { fontSize: 12, lineHeight: 15, textAlign: 'center' },
-}));
+});

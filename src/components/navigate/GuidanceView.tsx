@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSession } from '../../context/SessionContext';
+import { useBlockages } from '../../hooks/useBlockages';
 import type { HandsFree } from '../../hooks/useHandsFree';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSessionCaveMap } from '../../hooks/useSessionCaveMap';
 import { useSessionDispatch } from '../../hooks/useSessionDispatch';
 import { useSessionNotice } from '../../hooks/useSessionNotice';
 import type { RouteStep } from '../../lib/routing';
-import { reportBlockage, undoBlockage, type Session } from '../../lib/session';
+import type { Session } from '../../lib/session';
 import { SPACING } from '../../styles/theme';
 import { DoublePressGuard } from '../common/DoublePressGuard';
 import { ScreenFooter } from '../common/ScreenFooter';
@@ -34,16 +34,15 @@ interface GuidanceViewProps {
 
 /** The body of Navigate until the final waypoint. */
 export function GuidanceView({ session, step, handsFree }: GuidanceViewProps): ReactElement {
-  const { updateSession } = useSession();
   const dispatch = useSessionDispatch();
   const sessionCaveMap = useSessionCaveMap(session);
-  const { caveMap } = sessionCaveMap;
+  const blockages = useBlockages(sessionCaveMap);
   const notice = useSessionNotice(session, sessionCaveMap, handsFree);
   const layout = getInstructionLayout(useIsShortWindow(), notice !== null);
   const [isStepListOpen, setIsStepListOpen] = useState(false);
 
   function handleUndoBlockage(): void {
-    updateSession(current => current && undoBlockage(current, caveMap));
+    blockages.undo();
     setIsStepListOpen(false);
   }
 
@@ -68,11 +67,9 @@ export function GuidanceView({ session, step, handsFree }: GuidanceViewProps): R
         <DialArea
           session={session}
           step={step}
-          caveMap={caveMap}
+          caveMap={sessionCaveMap.caveMap}
           onShowSteps={() => setIsStepListOpen(true)}
-          onReportBlockage={() =>
-            updateSession(current => current && reportBlockage(current, caveMap))
-          }
+          onReportBlockage={blockages.report}
         />
       </View>
       <ScreenFooter>

@@ -11,7 +11,7 @@ import Animated, {
 import { useTheme } from '../../context/ThemeContext';
 import type { Palette } from '../../styles/palettes';
 
-export const HOLD_DURATION_MS = 1000;
+const HOLD_DURATION_MS = 1000;
 
 const PROGRESS_TIMING = {
   duration: HOLD_DURATION_MS,

@@ -18,7 +18,6 @@ export {
   checkRoute,
   checkRoutes,
   findBrokenRoutes,
-  isRouteBroken,
   type BrokenReason,
   type CheckedRoute,
   type RouteStatus,

@@ -78,13 +78,14 @@ export function reportBlockage(session: Session, caveMap: CaveMap): Session {
   if (!step || !canChangeBlockages(session) || isCurrentStepBlocked(session)) {
     return session;
   }
-  const detour = {
-    blockedPassageId: step.passageId,
-    startIndex: session.currentIndex,
-    previousItinerary: session.itinerary,
-  };
+  const detour = { startIndex: session.currentIndex, previousItinerary: session.itinerary };
   const blockedPassageIds = [...session.blockedPassageIds, step.passageId];
   return rerouteSession({ ...session, blockedPassageIds, detour }, caveMap);
+}
+
+/** Looks again for a way round a blockage that had none, as on the snapshot of an unreadable cave. */
+export function retryDetour(session: Session, caveMap: CaveMap): Session {
+  return isCurrentStepBlocked(session) ? rerouteSession(session, caveMap) : session;
 }
 
 /**

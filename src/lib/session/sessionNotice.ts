@@ -8,6 +8,7 @@ export interface NoticeConditions {
   wasSuspended: boolean;
   isShakeUnavailable: boolean;
   isCaveUnreadable: boolean;
+  isSnapshotOutdated: boolean;
   hasDrierWayOut: boolean;
   /** Null unless a write has failed. */
   saveFailureMessage: string | null;
@@ -44,6 +45,13 @@ function getStatusNotice(session: Session, conditions: NoticeConditions): Notice
   }
   if (session.detour?.startIndex === session.currentIndex) {
     return getDetourNotice(session, session.detour);
+  }
+  if (conditions.isSnapshotOutdated) {
+    return {
+      tone: 'warning',
+      message: 'The map has changed since you set off',
+      detail: 'These directions may be wrong.',
+    };
   }
   if (conditions.saveFailureMessage !== null) {
     return { tone: 'warning', message: conditions.saveFailureMessage, action: 'retrySave' };

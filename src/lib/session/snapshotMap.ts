@@ -1,5 +1,6 @@
 import { indexById } from '../cave/indexById';
 import type { CaveMap, CaveNode, Passage } from '../cave/types';
+import { getRemainingSteps } from './progress';
 import type { Session } from './types';
 
 /** Rebuilds the part of the cave that the itinerary covers, for use while the cave is unreadable. */
@@ -37,4 +38,22 @@ export function buildSnapshotMap(session: Session): CaveMap {
     passages: Array.from(indexById(passages).values()),
     routes: [],
   };
+}
+
+/**
+ * True if a passage ahead is gone, impassable or has other hazards than the snapshot records. The
+ * editor is out of reach during a session, so this follows only a failed read or write.
+ */
+export function isSnapshotOutdated(session: Session, { passages }: CaveMap): boolean {
+  const passagesById = indexById(passages);
+  return getRemainingSteps(session).some(step => {
+    const passage = passagesById.get(step.passageId);
+    return (
+      !passage ||
+      passage.isImpassable ||
+      passage.type !== step.passageType ||
+      passage.floodRisk !== step.floodRisk ||
+      passage.oneWay !== step.oneWay
+    );
+  });
 }

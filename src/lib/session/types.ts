@@ -38,7 +38,6 @@ export type SessionGoal =
 
 /** The latest "Way blocked" report, with the data that undoes it. */
 export interface Detour {
-  blockedPassageId: string;
   /** The index of the waypoint at which the new itinerary leaves `previousItinerary`. */
   startIndex: number;
   previousItinerary: Itinerary;

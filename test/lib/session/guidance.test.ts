@@ -65,6 +65,7 @@ test('a suspension does not displace the flood warning of an escape', () => {
     wasSuspended: true,
     isShakeUnavailable: false,
     isCaveUnreadable: false,
+    isSnapshotOutdated: false,
     hasDrierWayOut: false,
     saveFailureMessage: null,
   };

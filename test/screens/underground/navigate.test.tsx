@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { PALETTES } from '../../../src/styles/palettes';
-import { pressControl } from '../../support/renderApp';
-import { buildLinearCave, buildTripCave } from '../../support/sessionBuilders';
+import { pressControl, renderApp } from '../../support/renderApp';
+import { buildLinearCave, buildSessionAt, buildTripCave } from '../../support/sessionBuilders';
 import {
   expectNoText,
   expectText,
@@ -109,6 +109,13 @@ describe('guidance', () => {
     expectNoText(/Not saved/);
   });
 
+  test('warns when a restored session is older than an edit of the way ahead', async () => {
+    const editedMap = buildTripCave({ passages: { 'D-E': { isImpassable: true } } });
+    await renderApp({ caveMaps: [editedMap], session: buildSessionAt(1) });
+
+    expectText('The map has changed since you set off');
+  });
+
   test('advances while the cave is unreadable', async () => {
     await openNavigateWithUnreadableCave(3);
     await pressControl('Next');
@@ -183,6 +190,15 @@ describe('way blocked', () => {
     await pressControl('Escape');
 
     expectNoText(/blocked passage/);
+  });
+
+  test('reported while the cave is unreadable, reroutes once the cave loads', async () => {
+    const app = await openNavigateWithUnreadableCave(2);
+    await pressControl('Way blocked');
+    app.services.keyValueStore.unreadableKeys.clear();
+    await app.relaunchApp();
+
+    expect(screen.getByLabelText('From B to X')).toBeOnTheScreen();
   });
 
   test('without a way round, says so and disables Next', async () => {
