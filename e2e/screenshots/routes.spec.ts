@@ -1,6 +1,6 @@
 import { createSampleCaveMap } from '../../dev/sample/sampleCave';
 import type { CaveMap } from '../../src/lib/cave/types';
-import { deleteNode, deletePassages, updateNode } from '../../src/lib/editing';
+import { deleteNode, deletePassages, moveNode, updateNode } from '../../src/lib/editing';
 import { tapMap } from '../support/mapGestures';
 import { openOverview, planBetween } from '../support/planning';
 import {
@@ -109,6 +109,13 @@ registerScreenshot('plan-station-menu', async fixtures => {
   await openOverview(fixtures.preview);
   await planBetween(fixtures, 'Top Entrance', 'Crystal Pool');
   await tapMap(fixtures.page, { x: 900, y: 640 });
+});
+
+registerScreenshot('plan-chooser', async ({ page, preview }) => {
+  const [topEntrance, neighbour] = sample.nodes;
+  await openOverview(preview, moveNode(sample, neighbour.id, topEntrance));
+  await preview.tapButton('Plan Route');
+  await tapMap(page, topEntrance);
 });
 
 registerScreenshot('plan-details', async ({ preview }) => {

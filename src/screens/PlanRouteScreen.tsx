@@ -106,12 +106,7 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
         onChooseStop={stopPicker.openList}
         onSave={() => setIsNaming(true)}
       />
-      <StopSheets
-        nodes={caveMap.nodes}
-        draft={draft}
-        picker={stopPicker}
-        onListSelect={fitToRoute}
-      />
+      <StopSheets caveMap={caveMap} draft={draft} picker={stopPicker} onListSelect={fitToRoute} />
       {isNaming && plan.status === 'found' && (
         <NameSheet
           title="Name this route"

@@ -39,6 +39,14 @@ describe('choosing stations', () => {
     expect(screen.getByLabelText('Start: Foot')).toBeOnTheScreen();
   });
 
+  test('overlapping stations are told apart by their neighbours', async () => {
+    const nodes = [buildNode('Head', STATIONS.Hall), buildNode('Foot', STATIONS.Hall)];
+    const passages = [buildPassage('Head', 'Foot', { type: 'pitch' })];
+    await openPlanner(buildCaveMap({ nodes, passages }), 'Hall');
+
+    expect(screen.getByText('Pitch to Foot')).toBeOnTheScreen();
+  });
+
   test('a station can be found in the list', async () => {
     await openPlanner(LOOP_CAVE, 'Entrance');
     await pressControl('Choose end');

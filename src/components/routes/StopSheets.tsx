@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
 import type { StopPicker } from '../../hooks/useStopPicker';
-import type { CaveNode } from '../../lib/cave/types';
+import type { CaveMap } from '../../lib/cave/types';
 import {
   getStopNodeId,
   setStop,
   type RouteDraft,
   type StopSlot,
 } from '../../lib/routing/routeDraft';
+import { ChooserSheet } from '../editor/sheets/ChooserSheet';
 import { StationPickerSheet } from '../map/StationPickerSheet';
 import { StationMenuSheet } from './StationMenuSheet';
 
@@ -18,7 +19,7 @@ const LIST_TITLES: Record<StopSlot['role'], string> = {
 };
 
 interface StopSheetsProps {
-  nodes: CaveNode[];
+  caveMap: CaveMap;
   draft: RouteDraft;
   picker: StopPicker;
   onListSelect: () => void;
@@ -26,7 +27,7 @@ interface StopSheetsProps {
 
 /** Shows the sheet that `picker` has open. */
 export function StopSheets({
-  nodes,
+  caveMap,
   draft,
   picker,
   onListSelect,
@@ -39,7 +40,7 @@ export function StopSheets({
       return (
         <StationPickerSheet
           title={LIST_TITLES[sheet.slot.role]}
-          nodes={nodes}
+          nodes={caveMap.nodes}
           selectedNodeId={getStopNodeId(draft, sheet.slot) ?? undefined}
           onSelect={nodeId => {
             applyDraft(setStop(draft, sheet.slot, nodeId));
@@ -50,10 +51,10 @@ export function StopSheets({
       );
     case 'chooser':
       return (
-        <StationPickerSheet
-          title="Which station?"
-          nodes={sheet.nodes}
-          onSelect={nodeId => selectNodes([nodeId])}
+        <ChooserSheet
+          caveMap={caveMap}
+          targets={sheet.nodes.map(({ id }) => ({ kind: 'node', nodeId: id }) as const)}
+          onChoose={({ nodeId }) => selectNodes([nodeId])}
           onClose={closeSheet}
         />
       );

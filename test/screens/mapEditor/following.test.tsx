@@ -66,6 +66,15 @@ test('a line along an existing passage branches from it', async () => {
   expect(Math.abs(nodes[3].x - FORK.x)).toBeLessThan(15);
 });
 
+test('a flood risk drawn along an existing passage is reported as not applied to it', async () => {
+  await followMainPassage();
+  await pressControl('End line');
+  await pressControl('Flood risk: None');
+  await tapMapQuickly([ENTRANCE, SIDE_END]);
+  await finishFollowing();
+  expect(screen.getByText(/keeps its own type and flood risk/)).toBeOnTheScreen();
+});
+
 test('quick taps are all followed, and undoing the last keeps the bends of the first', async () => {
   const app = await openForFollowing();
   await tapMapQuickly([SIDE_END, { x: 340, y: 80 }, FAR_END]);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../../context/SettingsContext';
 import type { CaveMap } from '../../../lib/cave/types';
 import { getRecord } from '../../../lib/editing';
 import { describeTarget, type RecordTarget } from '../../../lib/editing/editor';
-import type { LengthUnit } from '../../../lib/units';
 import { AppText } from '../../common/AppText';
 import { ListRow } from '../../common/ListRow';
 import { Sheet } from '../../common/Sheet';
@@ -14,21 +14,22 @@ import { LINE_SWATCH_SIZE } from '../../map/Swatch';
 /** Zoomed out on a large cave, one tap can cover hundreds of records. */
 const MAX_CHOICE_COUNT = 12;
 
-interface ChooserSheetProps {
+interface ChooserSheetProps<Target> {
   caveMap: CaveMap;
-  targets: RecordTarget[];
-  unit: LengthUnit;
-  onChoose: (target: RecordTarget) => void;
+  targets: Target[];
+  onChoose: (target: Target) => void;
   onClose: () => void;
 }
 
-export function ChooserSheet({
+/** Asks which of several stacked records a tap meant. */
+export function ChooserSheet<Target extends RecordTarget>({
   caveMap,
   targets,
-  unit,
   onChoose,
   onClose,
-}: ChooserSheetProps): ReactElement {
+}: ChooserSheetProps<Target>): ReactElement {
+  const { lengthUnit } = useSettings().settings;
+
   function renderSymbol(target: RecordTarget): ReactElement {
     if (target.kind === 'node') {
       const { type, isRefuge } = getRecord(caveMap.nodes, target.nodeId);
@@ -44,7 +45,7 @@ export function ChooserSheet({
         {targets.slice(0, MAX_CHOICE_COUNT).map(target => (
           <ListRow
             key={target.kind === 'node' ? target.nodeId : target.passageId}
-            {...describeTarget(caveMap, target, unit)}
+            {...describeTarget(caveMap, target, lengthUnit)}
             leading={<View style={styles.symbol}>{renderSymbol(target)}</View>}
             onPress={() => onChoose(target)}
           />

@@ -37,7 +37,6 @@ export function EditorSheets({
         <ChooserSheet
           caveMap={caveMap}
           targets={sheet.targets}
-          unit={unit}
           onChoose={target => dispatch({ type: 'chooseTarget', target })}
           onClose={onClose}
         />

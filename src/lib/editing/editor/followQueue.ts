@@ -1,4 +1,4 @@
-import type { CaveMap } from '../../cave/types';
+import type { CaveMap, Passage } from '../../cave/types';
 import { createFollowRequest, isAwaitingFollow, type FollowRequest } from '../followLine';
 import { getAttachedPassages, getRecord } from '../records';
 import { updateState } from './state';
@@ -67,6 +67,13 @@ export function requeueEditedLines(before: CaveMap, editor: Editor): Editor {
   return updateState(editor, { followQueue });
 }
 
+/** A line drawn over a passage does not make it a sump or a flood risk, which the user may expect. */
+function describeMerge({ isImpassable, floodRisk }: Passage): string {
+  return isImpassable || floodRisk !== 'none'
+    ? 'Joined to a passage, which keeps its own type and flood risk.'
+    : 'Joined to the passage it runs along.';
+}
+
 /** Records that `followLine` has turned `straightMap` into `editor.caveMap`. */
 export function completeFollow(
   editor: Editor,
@@ -81,7 +88,9 @@ export function completeFollow(
   const isMerged = !caveMap.passages.some(({ id }) => id === request.passageId);
   const notice: Notice = {
     tone: 'info',
-    message: isMerged ? 'Joined to the passage it runs along.' : 'Followed the passage.',
+    message: isMerged
+      ? describeMerge(getRecord(straightMap.passages, request.passageId))
+      : 'Followed the passage.',
     action: { kind: 'straighten', straightMap },
   };
   return updateState(dequeued, {
