@@ -2,6 +2,7 @@ import { MAX_NODE_COUNT, MAX_PASSAGE_COUNT } from '../../src/lib/cave/limits';
 import type { CaveMap } from '../../src/lib/cave/types';
 import { createId } from '../../src/lib/createId';
 import { addNode, addNodes, addPassages, updateNode, updatePassage } from '../../src/lib/editing';
+import { DiskFullError } from '../../src/services/DiskFullError';
 import type { CaveStore } from '../../src/storage/CaveStore';
 import type { DataStore } from '../../src/storage/DataStore';
 import { buildCave, CAVE_ID } from '../support/caveBuilders';
@@ -71,9 +72,9 @@ describe('createCave', () => {
   test('rejects on a full disk, leaving no key and no list entry', async () => {
     const expectedValues = new Map(storage.keyValueStore.values);
     storage.keyValueStore.isDiskFull = true;
-    await expect(dataStore.createCave(buildCave({ id: 'new' }))).rejects.toMatchObject({
-      code: 'diskFull',
-    });
+    await expect(dataStore.createCave(buildCave({ id: 'new' }))).rejects.toBeInstanceOf(
+      DiskFullError,
+    );
     expect(storage.keyValueStore.values).toEqual(expectedValues);
     expect(dataStore.caveList.getValue()).toHaveLength(2);
   });
