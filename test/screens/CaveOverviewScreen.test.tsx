@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { projectPoint } from '../../src/lib/map/transform';
 import { buildCaveMap, buildNode, buildPassage, buildRoute } from '../support/caveBuilders';
-import { getMapTransform } from '../support/mapGestures';
+import { getMapTransform, tapMap } from '../support/mapGestures';
 import { buildSquareCave, openOverview, STATIONS } from '../support/planning';
 import { enterText, pressControl } from '../support/renderApp';
 
@@ -175,4 +175,14 @@ describe('escape view', () => {
 
     expect(screen.getByText('No routes yet')).toBeOnTheScreen();
   });
+});
+
+test('“Mark one” opens the editor ready to mark an exit', async () => {
+  await openOverview(buildSquareCave([buildPassage('Hall', 'Pool')]));
+  await pressControl('Mark one');
+  await tapMap(STATIONS.Hall);
+  await pressControl('Entrance/exit');
+  await pressControl('Done');
+
+  expect(screen.getByText('2 stations · 1 exit')).toBeOnTheScreen();
 });

@@ -114,6 +114,7 @@ test('a drawn pitch is added only with a typed length', async () => {
 test('the line starts at whichever stacked station is chosen', async () => {
   const nodes = [buildNode('Top', FIRST), buildNode('Bottom', FIRST)];
   const app = await openEditor(buildCaveMap({ nodes }));
+  await pressControl('Add passage');
   await pressControl('Follow passage');
   await tapMap(FIRST);
   await pressControl('Bottom');

@@ -19,7 +19,11 @@ function buildLargeCave(nodeCount: number, passageCount: number) {
     const fromIndex = index % (corridor.length - 1);
     return buildPassage(`n${fromIndex}`, `n${fromIndex + 1}`, { id: `p${index}` });
   });
-  const nodes = [...corridor, buildNode('West', WEST), buildNode('East', EAST)];
+  const nodes = [
+    ...corridor,
+    buildNode('West', { ...WEST, type: 'exit' }),
+    buildNode('East', EAST),
+  ];
   return buildCaveMap({ nodes, passages });
 }
 

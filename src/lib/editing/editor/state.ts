@@ -3,9 +3,13 @@ import type { ChainLink, Editor, EditorState, Selection } from './types';
 
 export const EMPTY_SELECTION: Selection = { nodeId: null, passageIds: [] };
 
+export function hasExit({ nodes }: CaveMap): boolean {
+  return nodes.some(node => node.type === 'exit');
+}
+
 export function createEditorState(caveMap: CaveMap): EditorState {
   return {
-    tool: caveMap.nodes.length === 0 ? 'addStation' : 'addPassage',
+    tool: hasExit(caveMap) ? 'addPassage' : 'addStation',
     editMode: 'details',
     style: { type: 'walk', floodRisk: 'none', isImpassable: false },
     vertexKind: 'station',

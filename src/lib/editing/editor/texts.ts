@@ -2,16 +2,19 @@ import { getNodeName, PASSAGE_TYPE_NAMES } from '../../cave/names';
 import type { CaveMap, Passage } from '../../cave/types';
 import { formatCount, formatLength, type LengthUnit } from '../../units';
 import { getAttachedPassages, getEndNodes, getRecord } from '../records';
-import { getChainEnd, getSelectedNode, getSelectedPassages } from './state';
+import { getChainEnd, getSelectedNode, getSelectedPassages, hasExit } from './state';
 import type { Editor, RecordTarget } from './types';
 
 function getStationHint(editor: Editor): string {
   if (editor.caveMap.nodes.length === 0) {
     return 'Zoom in and tap an entrance to place the first station';
   }
-  return getSelectedNode(editor)
-    ? 'Choose its type, or tap to add another'
-    : 'Tap the map to place a station';
+  if (getSelectedNode(editor)) {
+    return 'Choose its type, or tap to add another';
+  }
+  return hasExit(editor.caveMap)
+    ? 'Tap the map to place a station'
+    : 'Tap an entrance to mark it as an exit';
 }
 
 function getDrawingHint(editor: Editor): string {
