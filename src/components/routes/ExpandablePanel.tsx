@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
+import { MAX_FONT_SCALE, RADII, SPACING, TOUCH_TARGET } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { BackButtonListener } from '../common/BackButtonListener';
 import { Icon } from '../common/Icon';
@@ -63,6 +63,7 @@ export function ExpandablePanel({
               <View style={styles.titleRow}>
                 <AppText
                   variant={titleVariant}
+                  maxFontSizeMultiplier={titleVariant === 'figure' ? 1 : MAX_FONT_SCALE}
                   style={[styles.title, titleVariant === 'figure' && styles.figure]}
                 >
                   {title}

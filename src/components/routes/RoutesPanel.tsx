@@ -15,6 +15,8 @@ const COLLAPSED_ROUTE_COUNT = 2;
 const DEFAULT_CARD_HEIGHT_DP = 66;
 /** The top of the next card stays visible, which shows that the list scrolls. */
 const NEXT_CARD_HEIGHT_DP = 8;
+/** Leaves room for the map when large text makes both cards tall. */
+const MAX_COLLAPSED_HEIGHT_DP = 200;
 
 interface RoutesPanelProps extends RouteActions {
   routes: readonly Route[];
@@ -86,7 +88,12 @@ export function RoutesPanel({
             />
           </View>
         )}
-        style={!isExpanded && [styles.collapsedList, { maxHeight: collapsedHeight }]}
+        style={
+          !isExpanded && [
+            styles.collapsedList,
+            { maxHeight: Math.min(collapsedHeight, MAX_COLLAPSED_HEIGHT_DP) },
+          ]
+        }
         contentContainerStyle={styles.listContent}
       />
       {!isShortScreen && planButton}
