@@ -3,6 +3,7 @@ import { createSampleCaveMap } from '../../dev/sample/sampleCave';
 import type { CaveMap } from '../../src/lib/cave/types';
 import { expect } from './fixtures';
 import type { Preview } from './Preview';
+import { readDisplayedSurveyUri } from './surveyFiles';
 
 const FOLLOW_TIMEOUT_MS = 60_000;
 
@@ -22,13 +23,7 @@ export async function openUntracedEditor(
   sample: CaveMap = createSampleCaveMap(),
 ): Promise<void> {
   await openEditor(preview, sample);
-  const image = page.getByTestId('map-survey').locator('img').last();
-  const imageUri = await image.evaluate(async ({ src }: HTMLImageElement) => {
-    const reader = new FileReader();
-    reader.readAsDataURL(await (await fetch(src)).blob());
-    await new Promise(resolve => reader.addEventListener('load', resolve));
-    return String(reader.result);
-  });
+  const imageUri = await readDisplayedSurveyUri(page);
   await preview.open({
     caveMaps: [{ cave: sample.cave, nodes: [], passages: [], routes: [] }],
     imageUris: { [sample.cave.id]: imageUri },

@@ -67,14 +67,18 @@ export async function dragCropCorner(page: Page, label: string, offset: Point): 
   await performStrokes(page, [{ from, to }]);
 }
 
-/** Returns the stored image that the map on screen displays. */
-export async function readDisplayedSurvey(page: Page): Promise<Sharp> {
-  const image = page.getByTestId('map-full-size-image').locator('img');
-  const dataUri = await image.evaluate(async ({ src }: HTMLImageElement) => {
+/** Returns the stored image that the map on screen displays, as a data URI. */
+export function readDisplayedSurveyUri(page: Page): Promise<string> {
+  const image = page.getByTestId('map-full-size-image').locator('img').last();
+  return image.evaluate(async ({ src }: HTMLImageElement) => {
     const reader = new FileReader();
     reader.readAsDataURL(await (await fetch(src)).blob());
     await new Promise(resolve => reader.addEventListener('load', resolve));
     return reader.result as string;
   });
+}
+
+export async function readDisplayedSurvey(page: Page): Promise<Sharp> {
+  const dataUri = await readDisplayedSurveyUri(page);
   return sharp(Buffer.from(dataUri.split(',')[1], 'base64'));
 }

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Image, View, type ViewStyle } from 'react-native';
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { dragCrop, type Crop, type Framing } from '../../lib/import/framing';
 import { fitRect, rotateSize, type Rect } from '../../lib/import/sizes';
-import type { Size } from '../../lib/map/types';
 import type { ImageFile } from '../../services/images';
 import { RADII, TOUCH_TARGET } from '../../styles/theme';
 import { CropHandleView } from './CropHandleView';
@@ -53,17 +53,13 @@ interface CropEditorProps {
 
 export function CropEditor({ preview, framing, onCropChange }: CropEditorProps): ReactElement {
   const styles = useStyles();
-  const [editorSize, setEditorSize] = useState<Size>({ width: 0, height: 0 });
+  const [editorSize, handleLayout] = useLayoutSize({ width: 0, height: 0 });
   const { crop, rotationDeg } = framing;
   const imageRect = fitRect(rotateSize(preview, rotationDeg), editorSize, PADDING);
   const handleProps = { crop, imageSize: imageRect, onChange: onCropChange };
 
   return (
-    <View
-      testID="crop-editor"
-      style={styles.editor}
-      onLayout={event => setEditorSize(event.nativeEvent.layout)}
-    >
+    <View testID="crop-editor" style={styles.editor} onLayout={handleLayout}>
       {imageRect.width > 0 && (
         <>
           <Image

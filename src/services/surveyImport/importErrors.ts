@@ -1,9 +1,9 @@
 import { ImportError, type ImportProblem } from '../../lib/import/ImportError';
-import type { FileStore } from '../fileStore';
 import { DiskFullError } from '../DiskFullError';
+import type { FileStore } from '../fileStore';
 
 /** Below this the disk counts as full: the system reserves some of the space that it reports. */
-export const MIN_FREE_SPACE_BYTES = 20e6;
+const MIN_FREE_SPACE_BYTES = 20e6;
 
 /** Several native libraries ignore a failed write and return a truncated file, so callers check. */
 export async function assertFreeSpace(fileStore: FileStore): Promise<void> {
