@@ -61,6 +61,13 @@ describe('the station sheet', () => {
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('x'.repeat(41));
   });
 
+  test('asks before the header’s Back discards typed text', async () => {
+    await openSheetAt(NODE_A);
+    enterText('Label', 'Echo Hall');
+    await pressControl('Go back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('asks before Back discards typed text', async () => {
     const app = await openSheetAt(NODE_A);
     enterText('Label', 'Echo Hall');
