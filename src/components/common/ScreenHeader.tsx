@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { useSheetCloseRef } from './SheetCloseContext';
+import { SheetCloseContext } from './SheetCloseContext';
 
 /** The longest title that fits beside the Escape button on a 360 dp screen. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 15;
@@ -35,10 +35,10 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const hasBackButton = backButton !== 'none';
   const isTitleCompact = Boolean(actions) && title.length > MAX_FULL_SIZE_TITLE_LENGTH;
-  const sheetCloseRef = useSheetCloseRef();
+  const sheetCloseRef = useContext(SheetCloseContext);
 
   function handleBack(): void {
-    const goBack = sheetCloseRef.current ?? onBack ?? navigation.goBack;
+    const goBack = sheetCloseRef?.current ?? onBack ?? navigation.goBack;
     goBack();
   }
 

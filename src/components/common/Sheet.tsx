@@ -1,5 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useImperativeHandle, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -9,7 +15,7 @@ import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconButton } from './IconButton';
 import { Panel } from './Panel';
-import { useSheetCloseRef } from './SheetCloseContext';
+import { SheetCloseContext } from './SheetCloseContext';
 
 interface SheetProps {
   title: string;
@@ -46,7 +52,7 @@ export function Sheet({
     }
   }
   useBackButton(requestClose);
-  useImperativeHandle(useSheetCloseRef(), () => requestClose);
+  useImperativeHandle(useContext(SheetCloseContext), () => requestClose);
 
   return (
     <View

@@ -1,6 +1,4 @@
-import type { RefObject } from 'react';
-import { createRequiredContext } from '../../context/createRequiredContext';
+import { createContext, type RefObject } from 'react';
 
-/** Holds the close request of a screen's open sheet, or null. The header's back button calls it. */
-export const [SheetCloseContext, useSheetCloseRef] =
-  createRequiredContext<RefObject<(() => void) | null>>('SheetCloseContext');
+/** Holds the close request of a screen's open sheet, which the header's back button calls. */
+export const SheetCloseContext = createContext<RefObject<(() => void) | null> | null>(null);
