@@ -3,8 +3,8 @@ import type { TracingOptions } from './types';
 /** A computation that yields every few milliseconds, optionally with its completed fraction. */
 export type Task<Result = void> = Generator<number | void, Result, void>;
 
-/** Android resumes a timer on the next frame, so a shorter slice would idle for much of the time. */
-const TIME_SLICE_MS = 20;
+/** Just under one frame: Android resumes a timer on the next frame, and idles until then. */
+const TIME_SLICE_MS = 14;
 
 /** Loop iterations between two yields of a per-pixel loop. */
 export const PIXELS_PER_CHUNK = 2048;
