@@ -1,10 +1,37 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import { useDataStore, useObservable } from './DataContext';
+import { useDataStore } from './DataContext';
 
-export function useSaveStatus(): { status: 'saved' | 'saving' | 'failed' } {
-  const status = useObservable(useDataStore().writeQueue.status);
-  return { status: status === 'diskFull' ? 'failed' : status };
+/** A write that ends sooner is never shown as `saving`, which would flicker on every edit. */
+const SLOW_WRITE_MS = 300;
+
+export function useSaveStatus(): 'saved' | 'saving' | 'failed' {
+  const { status } = useDataStore().writeQueue;
+  const hasFailed = useSaveFailure() !== null;
+  const [isWriteSlow, setIsWriteSlow] = useState(false);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function updateTimer(): void {
+      clearTimeout(timer);
+      if (status.getValue() === 'saving') {
+        timer = setTimeout(() => setIsWriteSlow(true), SLOW_WRITE_MS);
+      } else if (isWriteSlow) {
+        setIsWriteSlow(false);
+      }
+    }
+    updateTimer();
+    const unsubscribe = status.subscribe(updateTimer);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [status, isWriteSlow]);
+
+  if (hasFailed) {
+    return 'failed';
+  }
+  return isWriteSlow ? 'saving' : 'saved';
 }
 
 const FAILURE_TEXTS = {
@@ -18,7 +45,7 @@ export interface SaveFailure {
   retry(): void;
 }
 
-/** Unlike useSaveStatus, does not re-render for a successful write. */
+/** Does not re-render for a successful write. */
 export function useSaveFailure(): SaveFailure | null {
   const { status, retryWrites } = useDataStore().writeQueue;
   const failure = useSyncExternalStore(status.subscribe, () => {

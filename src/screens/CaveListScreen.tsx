@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Settings from 'lucide-react-native/icons/settings';
@@ -9,12 +10,12 @@ import { CaveCard } from '../components/caveList/CaveCard';
 import { EmptyCaveList } from '../components/caveList/EmptyCaveList';
 import { UnreadableCaveCard } from '../components/caveList/UnreadableCaveCard';
 import { Button } from '../components/common/Button';
+import { FocusedRender } from '../components/common/FocusedRender';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { ScreenFooter } from '../components/common/ScreenFooter';
 import { useCaves, type CaveListEntry } from '../context/CavesContext';
 import { getSetupStep } from '../lib/cave/setupStep';
-import type { ScreenProps } from '../navigation/types';
 import { SPACING } from '../styles/theme';
 
 const SETUP_STEP_SCREENS = {
@@ -23,8 +24,8 @@ const SETUP_STEP_SCREENS = {
   complete: 'CaveOverview',
 } as const;
 
-export function CaveListScreen({ navigation }: ScreenProps<'CaveList'>): ReactElement {
-  const { caves } = useCaves();
+function CaveList({ caves }: { caves: CaveListEntry[] }): ReactElement {
+  const navigation = useNavigation();
   const [menuEntry, setMenuEntry] = useState<CaveListEntry | null>(null);
 
   function openImport(): void {
@@ -83,6 +84,11 @@ export function CaveListScreen({ navigation }: ScreenProps<'CaveList'>): ReactEl
       {menuEntry && <CaveActionSheet entry={menuEntry} onClose={() => setMenuEntry(null)} />}
     </Screen>
   );
+}
+
+export function CaveListScreen(): ReactElement {
+  const { caves } = useCaves();
+  return <FocusedRender>{() => <CaveList caves={caves} />}</FocusedRender>;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { CaveMapGate } from '../components/cave/CaveMapGate';
 import { BackButtonListener } from '../components/common/BackButtonListener';
 import { EscapeButton } from '../components/common/EscapeButton';
@@ -18,27 +18,6 @@ const SAVE_STATUS_TEXTS = { saved: 'Saved', saving: 'Saving…', failed: 'Not sa
 
 type MapEditorScreenProps = ScreenProps<'MapEditor'>;
 
-interface EditorFrameProps {
-  caveId: string;
-  onBack: () => void;
-  children: ReactNode;
-}
-
-/** Separate from the editor, so that a change of save status does not render the map. */
-function EditorFrame({ caveId, onBack, children }: EditorFrameProps): ReactElement {
-  const { status } = useSaveStatus();
-  return (
-    <Screen
-      title={TITLE}
-      subtitle={SAVE_STATUS_TEXTS[status]}
-      onBack={onBack}
-      actions={<EscapeButton caveId={caveId} />}
-    >
-      {children}
-    </Screen>
-  );
-}
-
 function MapEditor({
   store,
   navigation,
@@ -46,6 +25,7 @@ function MapEditor({
 }: MapEditorScreenProps & { store: ReadyCaveMap }): ReactElement {
   const { caveId } = route.params;
   const [editor, dispatch] = useMapEditor(store);
+  const saveStatus = useSaveStatus();
   const mapRef = useRef<CaveMapViewHandle>(null);
   const { followQueue, pendingExit, sheet } = editor.state;
   const isFollowing = followQueue.length > 0;
@@ -70,7 +50,12 @@ function MapEditor({
   useFocusEffect(useCallback(() => () => dispatch({ type: 'clearNotice' }), [dispatch]));
 
   return (
-    <EditorFrame caveId={caveId} onBack={requestBack}>
+    <Screen
+      title={TITLE}
+      subtitle={SAVE_STATUS_TEXTS[saveStatus]}
+      onBack={requestBack}
+      actions={<EscapeButton caveId={caveId} />}
+    >
       {isFollowing && !sheet && <BackButtonListener onPress={requestBack} />}
       <EditorMap
         editor={editor}
@@ -81,7 +66,7 @@ function MapEditor({
       />
       <EditorPanel editor={editor} dispatch={dispatch} />
       <EditorSheets editor={editor} dispatch={dispatch} onFocusNodes={focusNodes} />
-    </EditorFrame>
+    </Screen>
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildPoints } from '../../lib/editing/drawnCave';
 import { buildCaveMap, buildNode } from '../../support/caveBuilders';
@@ -145,4 +145,19 @@ test('the header says when an edit is not saved', async () => {
   app.services.keyValueStore.failWrites = true;
   await tapMap(FIRST);
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
+});
+
+test('the header says "Saving…" only while a write is slow', async () => {
+  const app = await openEditor();
+  let finishWrite = () => {};
+  jest
+    .spyOn(app.services.keyValueStore, 'setMany')
+    .mockReturnValue(new Promise(resolve => (finishWrite = resolve)));
+
+  await tapMap(FIRST);
+  act(() => jest.advanceTimersByTime(300));
+  expect(screen.getByText('Saving…')).toBeOnTheScreen();
+
+  await act(async () => finishWrite());
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
