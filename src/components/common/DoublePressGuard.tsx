@@ -15,6 +15,13 @@ export function DoublePressGuard(): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, []);
   return isArmed ? (
-    <Pressable aria-hidden tabIndex={-1} android_disableSound style={StyleSheet.absoluteFill} />
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      android_disableSound
+      // On Android, Gesture Handler passes touches through a view that has no background drawable.
+      android_ripple={{ color: 'transparent' }}
+      style={StyleSheet.absoluteFill}
+    />
   ) : null;
 }
