@@ -60,21 +60,19 @@ const updatePassage = fc
     editRecord('passages', position, id => map => editing.updatePassage(map, id, details)),
   );
 
-const splitPassage = fc
-  .tuple(index, point)
-  .map(([position, splitPoint]) =>
-    editRecord(
-      'passages',
-      position,
-      (passageId, newId) => map =>
-        editing.splitPassage(map, {
-          passageId,
-          point: splitPoint,
-          newNodeId: newId,
-          newPassageId: newId,
-        }),
-    ),
-  );
+const splitPassage = fc.tuple(index, point).map(([position, splitPoint]) =>
+  editRecord(
+    'passages',
+    position,
+    (passageId, newId) => map =>
+      editing.splitPassage(map, {
+        passageId,
+        point: splitPoint,
+        newNodeId: newId,
+        newPassageId: newId,
+      }),
+  ),
+);
 
 const moveNode = fc
   .tuple(index, point)

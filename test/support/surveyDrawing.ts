@@ -24,7 +24,12 @@ export function createPolyline(...coordinates: [number, number][]): Point[] {
   return coordinates.map(([x, y]) => ({ x, y }));
 }
 
-export function drawStroke(points: Point[], colour: string, widthPx: number, cap = 'round'): string {
+export function drawStroke(
+  points: Point[],
+  colour: string,
+  widthPx: number,
+  cap = 'round',
+): string {
   const coordinates = points.map(({ x, y }) => `${x},${y}`).join(' ');
   return `<polyline points="${coordinates}" fill="none" stroke="${colour}" stroke-width="${widthPx}"
     stroke-linejoin="round" stroke-linecap="${cap}"/>`;
@@ -39,7 +44,12 @@ export function drawLabel({ x, y }: Point, letterCount: number): string {
   ).join('');
 }
 
-export function drawGrid(extentPx: number, spacingPx: number, colour: string, angleDeg = 0): string {
+export function drawGrid(
+  extentPx: number,
+  spacingPx: number,
+  colour: string,
+  angleDeg = 0,
+): string {
   let lines = '';
   for (let offset = -extentPx; offset <= 2 * extentPx; offset += spacingPx) {
     const line = createPolyline([offset, -extentPx], [offset, 2 * extentPx]);
