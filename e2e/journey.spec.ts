@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { createPolyline, drawStroke, renderDrawing } from '../test/support/surveyDrawing';
+import { buildPoints } from '../test/support/caveBuilders';
+import { drawStroke, renderDrawing } from '../test/support/surveyDrawing';
 import { tapRadio, waitUntilFollowed } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { centreMapOn, pinchMap, tapMap } from './support/mapGestures';
@@ -7,7 +8,7 @@ import type { Preview } from './support/Preview';
 import { chooseSurveyFile } from './support/surveyFiles';
 
 /** 1000 px are 100 m. */
-const SCALE_BAR = createPolyline([300, 1120], [1300, 1120]);
+const SCALE_BAR = buildPoints([300, 1120], [1300, 1120]);
 
 /** A ring of 15 stations, clockwise from the entrance. */
 const STATIONS = Array.from({ length: 15 }, (_, index) => getRingPoint(index / 15, 480));

@@ -5,6 +5,8 @@
 import { json } from 'node:stream/consumers';
 import * as v from 'valibot';
 
+import { getPassagePoints } from '../src/lib/cave/geometry';
+import { indexById } from '../src/lib/cave/indexById';
 import type { Point } from '../src/lib/cave/types';
 import {
   followPassage,
@@ -46,12 +48,8 @@ async function suggestPolylines(survey: PreparedSurvey, seed: Point): Promise<Po
     return [];
   }
   const { nodes, passages } = result.network;
-  const pointsById = Object.fromEntries(nodes.map(({ id, x, y }) => [id, { x, y }]));
-  return passages.map(({ fromNodeId, bendPoints, toNodeId }) => [
-    pointsById[fromNodeId],
-    ...bendPoints,
-    pointsById[toNodeId],
-  ]);
+  const nodesById = indexById(nodes);
+  return passages.map(passage => getPassagePoints(passage, nodesById));
 }
 
 async function main(): Promise<void> {

@@ -1,18 +1,18 @@
 import { getPassagePoints } from '../../src/lib/cave/geometry';
 import { indexById } from '../../src/lib/cave/indexById';
+import { getEndNodeIds } from '../../src/lib/cave/links';
 import type { CaveMap, CaveNode, Passage, PassageType, Point } from '../../src/lib/cave/types';
 import { createCanvasContext, type CanvasContext } from '../canvas';
+import { createRandom, type Random } from '../random';
 import { drawMarginalia } from './drawMarginalia';
 import { drawUnion, INK, strokePolyline } from './ink';
 import {
   createBoulder,
   createChamber,
-  createRandom,
   createTube,
   offsetPoint,
   sampleCentreline,
   type CentrelinePoint,
-  type Random,
 } from './shapes';
 
 const UNCALIBRATED_METRES_PER_PIXEL = 0.1;
@@ -48,7 +48,7 @@ function drawWater(
   const streams = passages.filter(
     ({ type, floodRisk }) => type === 'water' || floodRisk !== 'none',
   );
-  const wetNodeIds = new Set(streams.flatMap(({ fromNodeId, toNodeId }) => [fromNodeId, toNodeId]));
+  const wetNodeIds = new Set(streams.flatMap(getEndNodeIds));
   const pools = nodes
     .filter(node => wetNodeIds.has(node.id))
     .map(node => createChamber(node, CHAMBER_RADII_PX[node.type] * 0.62, random));

@@ -4,24 +4,13 @@ import {
   measurePolylinePx,
 } from '../../src/lib/cave/geometry';
 import type { Point } from '../../src/lib/cave/types';
-
-/** Returns a number in [0, 1). */
-export type Random = () => number;
+import type { Random } from '../random';
 
 export interface CentrelinePoint extends Point {
   directionRad: number;
 }
 
 const SAMPLE_SPACING_PX = 7;
-
-/** A Park–Miller generator, so that a drawing is the same on every run. */
-export function createRandom(seed: number): Random {
-  let state = seed;
-  return () => {
-    state = (state * 48271) % 2147483647;
-    return state / 2147483647;
-  };
-}
 
 export function offsetPoint({ x, y }: Point, directionRad: number, distancePx: number): Point {
   return { x: x + Math.cos(directionRad) * distancePx, y: y + Math.sin(directionRad) * distancePx };

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createSampleCaveMap } from '../../dev/sample/sampleCave';
 import type { CaveMap } from '../../src/lib/cave/types';
 import { expect } from './fixtures';
+import { openOverview } from './planning';
 import type { Preview } from './Preview';
 import { readDisplayedSurveyUri } from './surveyFiles';
 
@@ -11,8 +12,7 @@ export async function openEditor(
   preview: Preview,
   caveMap: CaveMap = createSampleCaveMap(),
 ): Promise<void> {
-  await preview.open({ caveMaps: [caveMap] });
-  await preview.tapButton(caveMap.cave.name);
+  await openOverview(preview, caveMap);
   await preview.tapButton('Edit map');
 }
 

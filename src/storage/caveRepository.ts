@@ -1,3 +1,4 @@
+import { sumLengthsM } from '../lib/cave/geometry';
 import type { Cave, CaveMap } from '../lib/cave/types';
 import type { KeyValueStore } from '../services/keyValueStore';
 import { getCaveKey, GRAPH_RECORD_TYPES, type GraphRecordType } from './keys';
@@ -12,7 +13,7 @@ export function summarizeCave({ cave, nodes, passages, routes }: CaveMap): CaveS
     cave,
     nodeCount: nodes.length,
     routeCount: routes.length,
-    tracedLengthM: passages.reduce((totalM, passage) => totalM + passage.lengthM, 0),
+    tracedLengthM: sumLengthsM(passages),
   };
 }
 

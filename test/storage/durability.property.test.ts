@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { getEndNodeIds } from '../../src/lib/cave/links';
 import type { CaveMap, Route } from '../../src/lib/cave/types';
 import { findBrokenRoutes } from '../../src/lib/routing';
 import { createRouteSession } from '../../src/lib/session';
@@ -62,7 +63,7 @@ function getNavigableRoutes(caveMap: CaveMap): Route[] {
 
 function expectConsistentMap(caveMap: CaveMap): void {
   const nodeIds = caveMap.nodes.map(node => node.id);
-  const endNodeIds = caveMap.passages.flatMap(passage => [passage.fromNodeId, passage.toNodeId]);
+  const endNodeIds = caveMap.passages.flatMap(getEndNodeIds);
   expect(endNodeIds.filter(id => !nodeIds.includes(id))).toEqual([]);
   expect(getNavigableRoutes(caveMap).filter(route => !isRouteValid(caveMap, route))).toEqual([]);
 }

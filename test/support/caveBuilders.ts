@@ -1,7 +1,11 @@
-import type { Cave, CaveMap, CaveNode, Passage, Route } from '../../src/lib/cave/types';
+import type { Cave, CaveMap, CaveNode, Passage, Point, Route } from '../../src/lib/cave/types';
 
 export const CAVE_ID = 'cave-1';
 const TIMESTAMP = '2026-03-01T10:00:00.000Z';
+
+export function buildPoints(...coordinates: [x: number, y: number][]): Point[] {
+  return coordinates.map(([x, y]) => ({ x, y }));
+}
 
 export function buildCave(overrides: Partial<Cave> = {}): Cave {
   const id = overrides.id ?? CAVE_ID;

@@ -1,3 +1,4 @@
+import { getEndNodeIds } from '../../src/lib/cave/links';
 import type { CaveMap, Passage, Route } from '../../src/lib/cave/types';
 import type { Settings } from '../../src/lib/settings';
 import { buildCaveMap, buildNode } from './caveBuilders';
@@ -15,7 +16,7 @@ export const STATIONS = {
 
 /** Builds a cave of the `STATIONS` that `passages` use. */
 export function buildSquareCave(passages: Passage[], routes: Route[] = []): CaveMap {
-  const usedIds = passages.flatMap(passage => [passage.fromNodeId, passage.toNodeId]);
+  const usedIds = passages.flatMap(getEndNodeIds);
   const nodes = Object.entries(STATIONS)
     .filter(([id]) => usedIds.includes(id))
     .map(([id, point]) =>

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import type { Point } from '../../src/lib/cave/types';
+import { buildPoints } from './caveBuilders';
 
 export interface Drawing {
   width: number;
@@ -19,10 +20,6 @@ export interface Drawing {
 }
 
 const WALL_WIDTH_PX = 3;
-
-export function createPolyline(...coordinates: [number, number][]): Point[] {
-  return coordinates.map(([x, y]) => ({ x, y }));
-}
 
 export function drawStroke(
   points: Point[],
@@ -52,7 +49,7 @@ export function drawGrid(
 ): string {
   let lines = '';
   for (let offset = -extentPx; offset <= 2 * extentPx; offset += spacingPx) {
-    const line = createPolyline([offset, -extentPx], [offset, 2 * extentPx]);
+    const line = buildPoints([offset, -extentPx], [offset, 2 * extentPx]);
     const transposed = line.map(({ x, y }) => ({ x: y, y: x }));
     lines += drawStroke(line, colour, 2) + drawStroke(transposed, colour, 2);
   }

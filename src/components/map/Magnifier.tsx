@@ -6,6 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { clamp } from '../../lib/clamp';
 import { alignPoints, projectPoint } from '../../lib/map/transform';
 import type { Bounds, MapTransform } from '../../lib/map/types';
 import { MAP_COLORS } from '../../styles/mapColors';
@@ -54,10 +55,7 @@ export function Magnifier({
     // Near the top edge it swings round the finger, on the side that has more room.
     const side = finger.x < (area.minX + area.maxX) / 2 ? 1 : -1;
     const sideOffset = Math.sqrt(Math.max(0, OFFSET_DP ** 2 - (finger.y - y) ** 2));
-    const x = Math.min(
-      area.maxX - RADIUS_DP,
-      Math.max(area.minX + RADIUS_DP, finger.x + side * sideOffset),
-    );
+    const x = clamp(finger.x + side * sideOffset, area.minX + RADIUS_DP, area.maxX - RADIUS_DP);
     return { opacity: 1, transform: [{ translateX: x }, { translateY: y }] };
   });
   return (

@@ -1,3 +1,4 @@
+import { sumLengthsM } from '../../lib/cave/geometry';
 import type { LegendEntry, PassageAppearance } from '../../lib/map/types';
 import {
   computePassageEscapes,
@@ -69,8 +70,8 @@ export function buildEscapeView(graph: CaveGraph, paceMPerMin: number): EscapeVi
     passageAppearances,
     legendEntries: allEntries.filter(entry => usedEntries.has(entry)),
     longestMinutes: safeCosts.length > 0 ? longestMinutes : null,
-    cutOffLengthM: graph.passages
-      .filter((_, index) => escapes[index].status === 'cutOffByFlood')
-      .reduce((sum, passage) => sum + passage.lengthM, 0),
+    cutOffLengthM: sumLengthsM(
+      graph.passages.filter((_, index) => escapes[index].status === 'cutOffByFlood'),
+    ),
   };
 }

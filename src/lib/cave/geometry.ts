@@ -68,3 +68,7 @@ export function getPassagePoints(
   }
   return [{ x: from.x, y: from.y }, ...passage.bendPoints, { x: to.x, y: to.y }];
 }
+
+export function sumLengthsM(passages: readonly Passage[]): number {
+  return passages.reduce((totalM, passage) => totalM + passage.lengthM, 0);
+}

@@ -1,5 +1,6 @@
 import { measureDistancePx } from '../cave/geometry';
 import type { Cave, CaveMap, Point } from '../cave/types';
+import { clamp } from '../clamp';
 import { mergeOverlaps } from './mergeOverlaps';
 import { setBendPoints } from './passages';
 import { getEndNodes, getRecord } from './records';
@@ -24,7 +25,7 @@ const MAX_TOLERANCE_PER_IMAGE_EDGE = 0.01;
 /** Returns the greatest distance between two lines that trace the same passage. */
 export function computeTolerancePx({ imageWidth, imageHeight }: Cave, halfWidthPx: number): number {
   const maxTolerancePx = MAX_TOLERANCE_PER_IMAGE_EDGE * Math.max(imageWidth, imageHeight);
-  return Math.max(MIN_TOLERANCE_PX, Math.min(halfWidthPx, maxTolerancePx));
+  return clamp(halfWidthPx, MIN_TOLERANCE_PX, maxTolerancePx);
 }
 
 export function createFollowRequest(caveMap: CaveMap, passageId: string): FollowRequest {

@@ -1,3 +1,5 @@
+import { getPassagePoints } from '../cave/geometry';
+import { indexById } from '../cave/indexById';
 import type { CaveMap, CaveNode, Passage, Point } from '../cave/types';
 
 export function getRecord<T extends { id: string }>(records: readonly T[], id: string): T {
@@ -26,6 +28,5 @@ export function getEndNodes(caveMap: CaveMap, passage: Passage): [CaveNode, Cave
 
 /** Returns the polyline of one passage. For many passages, index the nodes instead. */
 export function getPolyline(caveMap: CaveMap, passage: Passage): Point[] {
-  const [from, to] = getEndNodes(caveMap, passage);
-  return [{ x: from.x, y: from.y }, ...passage.bendPoints, { x: to.x, y: to.y }];
+  return getPassagePoints(passage, indexById(getEndNodes(caveMap, passage)));
 }

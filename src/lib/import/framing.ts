@@ -1,4 +1,5 @@
 import type { Point } from '../cave/types';
+import { clamp } from '../clamp';
 import type { RotationDeg } from './sizes';
 
 /** Each edge is a fraction of the image's width or height, from 0 to 1. */
@@ -38,10 +39,6 @@ export function rotateFraming({ rotationDeg, crop }: Framing): Framing {
 /** Returns the crop of `framing` as it lies on the image before rotation. */
 export function getUnrotatedCrop(framing: Framing): Crop {
   return framing.rotationDeg === 0 ? framing.crop : getUnrotatedCrop(rotateFraming(framing));
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
 }
 
 /** Moves `handle` by `offset`, given in fractions of the image. The crop stays inside the image. */

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Size } from '../map/types';
 import { getUnrotatedCrop, type Framing } from './framing';
 import { MAX_STORED_EDGE_PX } from './limits';
@@ -50,7 +51,7 @@ export function computeWorkingEdgePx(sourceSize: Size, framing: Framing): number
 }
 
 function convertSpan(start: number, end: number, edgePx: number): [number, number] {
-  const lengthPx = Math.max(1, Math.min(MAX_STORED_EDGE_PX, Math.round((end - start) * edgePx)));
+  const lengthPx = clamp(Math.round((end - start) * edgePx), 1, MAX_STORED_EDGE_PX);
   return [Math.min(Math.round(start * edgePx), edgePx - lengthPx), lengthPx];
 }
 

@@ -1,4 +1,5 @@
 import type { Point } from '../cave/types';
+import { clamp } from '../clamp';
 import type { Bounds, Size } from './types';
 
 /** `points` must not be empty. */
@@ -60,7 +61,7 @@ export function intersectsBounds(first: Bounds, second: Bounds): boolean {
 export function clampPoint(point: Point, bounds: Bounds): Point {
   'worklet';
   return {
-    x: Math.min(bounds.maxX, Math.max(bounds.minX, point.x)),
-    y: Math.min(bounds.maxY, Math.max(bounds.minY, point.y)),
+    x: clamp(point.x, bounds.minX, bounds.maxX),
+    y: clamp(point.y, bounds.minY, bounds.maxY),
   };
 }

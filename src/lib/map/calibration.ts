@@ -4,7 +4,7 @@ import type { Point } from '../cave/types';
 import { parseNumber, type ParsedNumber } from '../units';
 
 /** At this span, an error of one pixel is already 5% of every length. */
-export const MIN_CALIBRATION_SPAN_PX = 20;
+const MIN_CALIBRATION_SPAN_PX = 20;
 const MAX_DECLINATION_DEG = 90;
 
 export type DeclinationDirection = 'east' | 'west';

@@ -1,7 +1,7 @@
 import type { Point } from '../cave/types';
 
 export const DOUBLE_TAP_INTERVAL_MS = 300;
-export const DOUBLE_TAP_DISTANCE_DP = 24;
+const DOUBLE_TAP_DISTANCE_DP = 24;
 
 /** A tap's position in dp, and its time. */
 export interface TimedTap extends Point {

@@ -1,6 +1,7 @@
 import { measureDistancePx } from '../cave/geometry';
 import { getNodeName } from '../cave/names';
 import type { Point } from '../cave/types';
+import { clamp } from '../clamp';
 import { computeBounds, containsBounds, createBoundsAround, intersectsBounds } from './bounds';
 import { NODE_SYMBOL_KINDS, type NodeSymbolKind, type PlacedNode } from './nodeScene';
 import type { Bounds } from './types';
@@ -73,7 +74,7 @@ function listCandidateBoxes(
   const halfHeight = (fontSizeDp * LABEL_LINE_HEIGHT_EM) / 2;
   const clearance = symbolRadiusDp + LABEL_GAP_DP;
   // A label above or below slides sideways to stay on screen, while it still spans its symbol.
-  const shift = Math.min(area.maxX - halfWidth, Math.max(area.minX + halfWidth, x)) - x;
+  const shift = clamp(x, area.minX + halfWidth, area.maxX - halfWidth) - x;
   const centerX = Math.abs(shift) < halfWidth ? x + shift : x;
   return [
     { x: centerX, y: y - clearance - halfHeight },

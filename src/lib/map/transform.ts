@@ -1,4 +1,5 @@
 import type { Point } from '../cave/types';
+import { clamp } from '../clamp';
 import { clampPoint, getBoundsCenter, getSizeBounds } from './bounds';
 import type { Bounds, Insets, MapTransform, MapViewport, Size } from './types';
 
@@ -109,6 +110,6 @@ export function zoomTransform(
   // A scale that a resize left out of range is kept, so that a pinch never starts with a jump.
   const minScale = Math.min(transform.scale, imageFitScale * MIN_SCALE_RATIO);
   const maxScale = Math.max(transform.scale, MAX_SCALE, imageFitScale);
-  const scale = Math.min(maxScale, Math.max(minScale, transform.scale * factor));
+  const scale = clamp(transform.scale * factor, minScale, maxScale);
   return keepImageInView(alignPoints(unprojectPoint(focus, transform), focus, scale), limits);
 }

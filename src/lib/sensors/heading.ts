@@ -1,4 +1,5 @@
 import { computeTurnDeg, convertToDegrees, convertToRadians, wrapDegrees } from '../angles';
+import { clamp } from '../clamp';
 import type { MagneticFieldSample, Vector3 } from './types';
 import {
   computeCrossProduct,
@@ -22,7 +23,7 @@ const MIN_HORIZONTAL_COMPONENT = 0.02;
 
 function getForwardAxis(up: Vector3): Vector3 {
   const blend = (up.y - BLEND_START_SINE) / (BLEND_END_SINE - BLEND_START_SINE);
-  const uprightWeight = Math.min(1, Math.max(0, blend));
+  const uprightWeight = clamp(blend, 0, 1);
   return { x: 0, y: 1 - uprightWeight, z: -uprightWeight };
 }
 

@@ -1,8 +1,8 @@
 import { indexById } from '../cave/indexById';
+import { getEndNodeIds } from '../cave/links';
 import type { CaveMap, CaveNode, Point } from '../cave/types';
 import { computeBounds, intersectsBounds } from '../map/bounds';
 import { buildPassageShapes, type PassageShape } from '../map/passageShapes';
-import { getEndNodeIds } from './review';
 
 /** Edits a draft map one region at a time, because each map edit takes time linear in its map. */
 export class RegionEditor {

@@ -33,7 +33,7 @@ export const INITIAL_ACCEPT_FORM: AcceptForm = {
   includesGaps: false,
 };
 
-export const SINGLE_PITCH_REQUIRED =
+const SINGLE_PITCH_REQUIRED =
   'Each pitch needs its own length. Select one piece on the map and accept it by itself.';
 
 /** Returns the pieces that cross blank paper, unless they are all that the user is accepting. */

@@ -1,4 +1,5 @@
 import { indexById } from '../cave/indexById';
+import { getEndNodeIds, groupByEndNode } from '../cave/links';
 import type { CaveMap } from '../cave/types';
 import { createId } from '../createId';
 import {
@@ -11,7 +12,7 @@ import {
 } from '../editing';
 import { findNearestPassage } from './findNearestPassage';
 import { joinNodes } from './joinNodes';
-import { findCrossings, getEndNodeIds, groupByEndNode, replaceNodeIds } from './review';
+import { findCrossings, replaceNodeIds } from './review';
 import type { CrossingAnswer, Review } from './types';
 
 /** Joining a crossing shifts the ends of its passages, and so the nodes on them, by about a pixel. */

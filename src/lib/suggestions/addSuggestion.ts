@@ -1,5 +1,6 @@
 import { measureDistancePx } from '../cave/geometry';
 import { indexById } from '../cave/indexById';
+import { getEndNodeIds, groupByEndNode } from '../cave/links';
 import type { CaveMap } from '../cave/types';
 import { addNodes } from '../editing';
 import type { SuggestedNetwork } from '../tracing';
@@ -7,13 +8,7 @@ import { anchorNodes } from './anchorNodes';
 import { createReview } from './createReview';
 import { buildDraftMap, extractPieces, getSourcePieceId } from './draftMap';
 import { findDuplicateIds } from './findDuplicates';
-import {
-  createPolylineGetter,
-  getEndNodeIds,
-  groupByEndNode,
-  replaceNodeIds,
-  setDropped,
-} from './review';
+import { createPolylineGetter, replaceNodeIds, setDropped } from './review';
 import { subtractKnownPassages } from './subtractKnownPassages';
 import type { Crossing, Review, ReviewNode } from './types';
 

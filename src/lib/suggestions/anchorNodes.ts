@@ -6,11 +6,12 @@ import {
   projectOntoPolyline,
 } from '../cave/geometry';
 import { indexById } from '../cave/indexById';
+import { groupByEndNode } from '../cave/links';
 import type { CaveMap, CaveNode, Passage, Point } from '../cave/types';
 import { createId } from '../createId';
 import { getEndNodes, splitPassage } from '../editing';
 import { RegionEditor } from './RegionEditor';
-import { createPolylineGetter, groupByEndNode } from './review';
+import { createPolylineGetter } from './review';
 import type { Review } from './types';
 
 /** How far along an arm its direction is tested, as a multiple of `tolerancePx`. */

@@ -1,8 +1,8 @@
 import { getPointAlongPolyline } from '../cave/geometry';
+import { getEndNodeIds } from '../cave/links';
 import { createId } from '../createId';
 import { getRecord } from '../editing';
 import type { SuggestedCrossing, SuggestedNetwork, SuggestedNode } from '../tracing';
-import { getEndNodeIds } from './review';
 import type { Review } from './types';
 
 /**

@@ -1,7 +1,7 @@
 import { indexById } from '../cave/indexById';
+import { getEndNodeIds } from '../cave/links';
 import type { CaveMap, Passage } from '../cave/types';
 import { addNodes, addPassages, type PassageDraft } from '../editing';
-import { getEndNodeIds } from './review';
 import type { Piece, Review } from './types';
 
 /*

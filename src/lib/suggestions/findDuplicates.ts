@@ -5,11 +5,11 @@ import {
   projectOntoPolyline,
 } from '../cave/geometry';
 import { indexById } from '../cave/indexById';
+import { getEndNodeIds, groupByEndNode } from '../cave/links';
 import type { Passage, Point } from '../cave/types';
 import { getPolyline } from '../editing';
 import { findNearestPassage } from './findNearestPassage';
 import { RegionEditor } from './RegionEditor';
-import { getEndNodeIds, groupByEndNode } from './review';
 import type { Subtraction } from './subtractKnownPassages';
 
 /** How far apart two lines can run within one wide passage, as a multiple of `tolerancePx`. */

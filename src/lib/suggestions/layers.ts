@@ -1,11 +1,6 @@
+import { groupByEndNode } from '../cave/links';
 import type { MapLine, MapMarker } from '../map/types';
-import {
-  createPolylineGetter,
-  findCrossings,
-  getKeptPieces,
-  groupByEndNode,
-  isUnanswered,
-} from './review';
+import { createPolylineGetter, findCrossings, getKeptPieces, isUnanswered } from './review';
 import { getAskedCrossing, type Reviewer } from './state';
 import type { Crossing, Review } from './types';
 

@@ -1,26 +1,10 @@
 import { getPassagePoints } from '../cave/geometry';
 import { indexById } from '../cave/indexById';
-import type { CaveMap, Passage, Point } from '../cave/types';
+import { getEndNodeIds, groupByEndNode } from '../cave/links';
+import type { CaveMap, Point } from '../cave/types';
 import type { Crossing, Piece, Review } from './types';
 
 export const EMPTY_REVIEW: Review = { nodes: [], pieces: [], crossings: [] };
-
-export type Link = Pick<Passage, 'fromNodeId' | 'toNodeId'>;
-
-export function getEndNodeIds({ fromNodeId, toNodeId }: Link): string[] {
-  return [fromNodeId, toNodeId];
-}
-
-/** Returns the links that end at each node, by node id. */
-export function groupByEndNode<T extends Link>(links: readonly T[]): Map<string, T[]> {
-  const linksByNodeId = new Map<string, T[]>();
-  for (const link of links) {
-    for (const nodeId of getEndNodeIds(link)) {
-      linksByNodeId.set(nodeId, [...(linksByNodeId.get(nodeId) ?? []), link]);
-    }
-  }
-  return linksByNodeId;
-}
 
 export function getKeptPieces(review: Review): Piece[] {
   return review.pieces.filter(piece => !piece.isDropped);
@@ -60,7 +44,7 @@ export function findConnectedPieceIds(review: Review, pieceIds: readonly string[
 }
 
 /** Returns the ids of the nodes that are stored or lie on a stored passage. */
-export function getMappedNodeIds(caveMap: CaveMap, review: Review): Set<string> {
+function getMappedNodeIds(caveMap: CaveMap, review: Review): Set<string> {
   const hostedNodes = review.nodes.filter(node => node.isOnPassage);
   return new Set([...caveMap.nodes, ...hostedNodes].map(node => node.id));
 }

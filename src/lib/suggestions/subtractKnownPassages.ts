@@ -1,12 +1,12 @@
 import { getPassagePoints, measurePolylinePx } from '../cave/geometry';
 import { indexById } from '../cave/indexById';
+import { getEndNodeIds, groupByEndNode } from '../cave/links';
 import type { CaveMap, Passage } from '../cave/types';
 import { createId } from '../createId';
 import { addPassage, mergeOverlaps, splitPassage } from '../editing';
 import { convertToDraft, getSourcePieceId } from './draftMap';
 import { findNearestPassage } from './findNearestPassage';
 import { RegionEditor } from './RegionEditor';
-import { getEndNodeIds, groupByEndNode } from './review';
 import type { Piece } from './types';
 
 // The lengths below are multiples of `tolerancePx`.

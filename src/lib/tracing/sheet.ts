@@ -1,4 +1,5 @@
-import { clamp, getSheetSizePx, type Grid } from './raster/grid';
+import { clamp } from '../clamp';
+import { getSheetSizePx, type Grid } from './raster/grid';
 
 /** The working image's size and scale. */
 export interface Sheet extends Grid {

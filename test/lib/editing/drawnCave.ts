@@ -1,4 +1,4 @@
-import type { CaveMap, Passage, Point, Route } from '../../../src/lib/cave/types';
+import type { CaveMap, Route } from '../../../src/lib/cave/types';
 import { addNodes, addPassages, type PassageDraft } from '../../../src/lib/editing';
 import { buildCaveMap } from '../../support/caveBuilders';
 
@@ -18,12 +18,4 @@ export function buildDrawnCave(
     ...details,
   }));
   return addPassages(addNodes(buildCaveMap({ routes }), nodeDrafts), passageDrafts);
-}
-
-export function buildPoints(...coordinates: [x: number, y: number][]): Point[] {
-  return coordinates.map(([x, y]) => ({ x, y }));
-}
-
-export function sumLengthsM(passages: Passage[]): number {
-  return passages.reduce((totalM, passage) => totalM + passage.lengthM, 0);
 }

@@ -19,8 +19,8 @@ import {
   type Restyle,
 } from '../../../src/lib/editing';
 import { findBrokenRoutes } from '../../../src/lib/routing';
-import { buildRoute } from '../../support/caveBuilders';
-import { buildDrawnCave, buildPoints } from './drawnCave';
+import { buildPoints, buildRoute } from '../../support/caveBuilders';
+import { buildDrawnCave } from './drawnCave';
 
 const POSITIONS: Record<string, [number, number]> = { A: [0, 0], B: [400, 0], C: [400, 300] };
 const SPLIT = { passageId: 'A-B', point: { x: 100, y: 7 }, newNodeId: 'N', newPassageId: 'N-B' };

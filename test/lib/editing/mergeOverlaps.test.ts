@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
 import { convertToRadians } from '../../../src/lib/angles';
+import { sumLengthsM } from '../../../src/lib/cave/geometry';
 import type { CaveMap } from '../../../src/lib/cave/types';
 import { getEndNodes, mergeOverlaps } from '../../../src/lib/editing';
 import { findBrokenRoutes } from '../../../src/lib/routing';
-import { buildRoute } from '../../support/caveBuilders';
-import { buildDrawnCave, buildPoints, sumLengthsM } from './drawnCave';
+import { buildPoints, buildRoute } from '../../support/caveBuilders';
+import { buildDrawnCave } from './drawnCave';
 
 const TOLERANCE_PX = 8;
 

@@ -8,29 +8,25 @@ import { groupPassages, placePassageSigns } from '../../../src/lib/map/passageSc
 import { buildPassageShapes } from '../../../src/lib/map/passageShapes';
 import { buildLineData } from '../../../src/lib/map/pathData';
 import { getPathPoints } from '../../../src/lib/map/routeLayers';
-import { buildNode, buildPassage } from '../../support/caveBuilders';
+import { buildNode, buildPassage, buildPoints } from '../../support/caveBuilders';
 
 const size = { width: 400, height: 400 };
 const viewport = { size, transform: { scale: 1, offsetX: 0, offsetY: 0 } };
 const west = buildNode('west', { x: 100, y: 200 });
 const east = buildNode('east', { x: 200, y: 200 });
 
-function toPoints(...pairs: [number, number][]) {
-  return pairs.map(([x, y]) => ({ x, y }));
-}
-
 describe('lines', () => {
   test('a segment that crosses the screen is drawn although both its ends are off it', () => {
-    expect(buildLineData([toPoints([-900, 10], [900, 10])], viewport)).toBe('M-900 10L900 10');
+    expect(buildLineData([buildPoints([-900, 10], [900, 10])], viewport)).toBe('M-900 10L900 10');
   });
 
   test('off-screen segments are left out without joining the gap', () => {
-    const points = toPoints([10, 10], [900, 10], [900, 50], [10, 50]);
+    const points = buildPoints([10, 10], [900, 10], [900, 50], [10, 50]);
     expect(buildLineData([points], viewport)).toBe('M10 10L900 10M900 50L10 50');
   });
 
   test('a polyline continues the one that ends where it starts', () => {
-    const polylines = [toPoints([0, 0], [9, 0]), toPoints([9, 0], [9, 9])];
+    const polylines = [buildPoints([0, 0], [9, 0]), buildPoints([9, 0], [9, 9])];
     expect(buildLineData(polylines, viewport)).toBe('M0 0L9 0L9 9');
   });
 
@@ -126,7 +122,7 @@ describe('labels', () => {
   });
 
   test('a label moves off a passage', () => {
-    const estimateCoverage = createCoverageEstimator([toPoints([100, 200], [100, 0])], viewport);
+    const estimateCoverage = createCoverageEstimator([buildPoints([100, 200], [100, 0])], viewport);
     expect(labelNodes([west], { estimateCoverage })[0].box.minY).toBeGreaterThan(west.y);
   });
 
@@ -138,18 +134,18 @@ describe('labels', () => {
 });
 
 describe('the polyline of a path', () => {
-  const bendPoints = toPoints([120, 150], [180, 150]);
+  const bendPoints = buildPoints([120, 150], [180, 150]);
   const caveMap = { nodes: [west, east], passages: [buildPassage('west', 'east', { bendPoints })] };
 
   test('reverses the bends of a passage that is travelled backwards', () => {
     expect(
       getPathPoints(caveMap, { nodeIds: ['east', 'west'], passageIds: ['west-east'] }),
-    ).toEqual(toPoints([200, 200], [180, 150], [120, 150], [100, 200]));
+    ).toEqual(buildPoints([200, 200], [180, 150], [120, 150], [100, 200]));
   });
 
   test('draws no shortcut across a deleted passage', () => {
     expect(getPathPoints(caveMap, { nodeIds: ['east', 'west'], passageIds: ['deleted'] })).toEqual(
-      toPoints([200, 200]),
+      buildPoints([200, 200]),
     );
   });
 });

@@ -1,7 +1,9 @@
+import { sumLengthsM } from '../../../src/lib/cave/geometry';
 import type { CrossingAnswer } from '../../../src/lib/suggestions';
 import { answerCrossing, type ReviewedMap } from '../../../src/lib/suggestions/acceptPieces';
 import { findConnectedPieceIds, findCrossings } from '../../../src/lib/suggestions/review';
-import { buildPoints, sumLengthsM } from '../editing/drawnCave';
+import { buildPoints } from '../../support/caveBuilders';
+import { listDegrees } from '../../support/listDegrees';
 import { CROSSING, EAST_ARM, NORTH_ARM, SOUTH_ARM, T_JUNCTION, WEST_ARM } from './networks';
 import {
   acceptAll,
@@ -9,7 +11,6 @@ import {
   buildNetwork,
   dropAt,
   isConnected,
-  listDegrees,
   startReview,
 } from './reviewDriver';
 

@@ -1,17 +1,18 @@
+import { sumLengthsM } from '../../../src/lib/cave/geometry';
 import { MAX_NODE_COUNT } from '../../../src/lib/cave/limits';
 import { addNodes, CapacityError } from '../../../src/lib/editing';
 import { getKeptPieces } from '../../../src/lib/suggestions';
 import { answerCrossing } from '../../../src/lib/suggestions/acceptPieces';
 import { EMPTY_REVIEW } from '../../../src/lib/suggestions/review';
-import { buildCaveMap, buildRoute } from '../../support/caveBuilders';
-import { buildDrawnCave, buildPoints, sumLengthsM } from '../editing/drawnCave';
+import { buildCaveMap, buildPoints, buildRoute } from '../../support/caveBuilders';
+import { listDegrees } from '../../support/listDegrees';
+import { buildDrawnCave } from '../editing/drawnCave';
 import { CROSSING, NORTH_ARM, SOUTH_ARM, T_JUNCTION, WEST_ARM } from './networks';
 import {
   acceptAll,
   buildNetwork,
   dropAt,
   isConnected,
-  listDegrees,
   startReview,
   suggestMore,
   type Position,

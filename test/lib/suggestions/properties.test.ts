@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { sumLengthsM } from '../../../src/lib/cave/geometry';
 import type { CaveMap } from '../../../src/lib/cave/types';
 import { getKeptPieces, type CrossingAnswer } from '../../../src/lib/suggestions';
 import {
@@ -9,12 +10,11 @@ import {
 import { EMPTY_REVIEW, setDropped } from '../../../src/lib/suggestions/review';
 import type { SuggestedCrossing } from '../../../src/lib/tracing';
 import { assertValidCaveMap } from '../../../src/storage/validateCaveMap';
-import { sumLengthsM } from '../editing/drawnCave';
+import { listDegrees } from '../../support/listDegrees';
 import {
   acceptAll,
   buildNetwork,
   isConnected,
-  listDegrees,
   startReview,
   suggestMore,
   type Position,

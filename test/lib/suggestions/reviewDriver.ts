@@ -84,10 +84,3 @@ export function isConnected(caveMap: CaveMap, start: Position, end: Position): b
   }
   return findPassagesAt(end).some(passage => reached.has(passage));
 }
-
-/** Returns the number of passages at each node, in ascending order. */
-export function listDegrees({ nodes, passages }: CaveMap): number[] {
-  return nodes
-    .map(({ id }) => passages.filter(link => [link.fromNodeId, link.toNodeId].includes(id)).length)
-    .sort();
-}

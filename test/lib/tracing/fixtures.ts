@@ -6,17 +6,12 @@ import {
 } from '../../../src/lib/cave/geometry';
 import type { Point } from '../../../src/lib/cave/types';
 import { type PreparedSurvey, prepareSurvey, type SurveyImage } from '../../../src/lib/tracing';
-import { createPolyline, type Drawing, renderDrawing } from '../../support/surveyDrawing';
+import { buildPoints } from '../../support/caveBuilders';
+import { type Drawing, renderDrawing } from '../../support/surveyDrawing';
 
 export const PASSAGE_WIDTH_PX = 20;
-export const MAIN_PASSAGE = createPolyline(
-  [80, 450],
-  [220, 200],
-  [420, 380],
-  [560, 160],
-  [720, 240],
-);
-export const SIDE_PASSAGE = createPolyline([420, 380], [450, 530]);
+export const MAIN_PASSAGE = buildPoints([80, 450], [220, 200], [420, 380], [560, 160], [720, 240]);
+export const SIDE_PASSAGE = buildPoints([420, 380], [450, 530]);
 
 export async function drawSurvey(changes: Partial<Drawing> = {}): Promise<SurveyImage> {
   const drawing = {

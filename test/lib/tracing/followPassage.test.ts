@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { getPointAlongPolyline, measurePolylinePx } from '../../../src/lib/cave/geometry';
 import type { Point } from '../../../src/lib/cave/types';
 import { followPassage, type PreparedSurvey, prepareSurvey } from '../../../src/lib/tracing';
-import { createPolyline, drawGrid, drawShadow, drawStroke } from '../../support/surveyDrawing';
+import { buildPoints } from '../../support/caveBuilders';
+import { drawGrid, drawShadow, drawStroke } from '../../support/surveyDrawing';
 import {
   drawSurvey,
   MAIN_PASSAGE,
@@ -40,12 +41,9 @@ describe('followPassage', () => {
     ['a rotated grid as dark as the walls', { overlay: drawGrid(800, 150, 'black', 12) }],
     [
       'a step across the passage',
-      { overlay: drawStroke(createPolyline([312, 299], [328, 281]), 'black', 2) },
+      { overlay: drawStroke(buildPoints([312, 299], [328, 281]), 'black', 2) },
     ],
-    [
-      'a gap in one wall',
-      { overlay: drawStroke(createPolyline([300, 256], [320, 274]), 'white', 8) },
-    ],
+    ['a gap in one wall', { overlay: drawStroke(buildPoints([300, 256], [320, 274]), 'white', 8) }],
   ])('stays between the walls of a drawing with %s', async (_style, changes) => {
     const line = await followLine(await prepareDrawing(changes), START, END);
 
@@ -103,7 +101,7 @@ describe('followPassage', () => {
   });
 
   it('goes round a hairpin bend, not through the thin rock between its arms', async () => {
-    const hairpin = createPolyline([80, 300], [700, 290], [700, 319], [80, 329]);
+    const hairpin = buildPoints([80, 300], [700, 290], [700, 319], [80, 329]);
     const hairpinSurvey = await prepareDrawing({ passages: [hairpin] });
 
     const line = await followLine(hairpinSurvey, hairpin[0], hairpin[3]);
@@ -122,8 +120,8 @@ describe('followPassage', () => {
   });
 
   it('declines to join two passages that run side by side', async () => {
-    const upper = createPolyline([80, 300], [700, 280]);
-    const lower = createPolyline([80, 329], [700, 309]);
+    const upper = buildPoints([80, 300], [700, 280]);
+    const lower = buildPoints([80, 329], [700, 309]);
     const parallelSurvey = await prepareDrawing({ passages: [upper, lower] });
 
     expect(await followPassage(parallelSurvey, upper[0], lower[1])).toEqual({

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { getPointAlongPolyline, measureDistancePx } from '../../../src/lib/cave/geometry';
 import type { Point } from '../../../src/lib/cave/types';
 import { type SuggestedNetwork, suggestNetwork } from '../../../src/lib/tracing';
+import { buildPoints } from '../../support/caveBuilders';
+import { listDegrees } from '../../support/listDegrees';
 import {
-  createPolyline,
   type Drawing,
   drawGrid,
   drawLabel,
@@ -44,16 +45,11 @@ function listPolylines({ nodes, passages }: SuggestedNetwork): Point[][] {
   ]);
 }
 
-function listDegrees({ nodes, passages }: SuggestedNetwork): number[] {
-  const endNodeIds = passages.flatMap(passage => [passage.fromNodeId, passage.toNodeId]);
-  return nodes.map(({ id }) => endNodeIds.filter(endNodeId => endNodeId === id).length).sort();
-}
-
 /** Two straight passages through (400, 300), `angleDeg` apart. */
 function createCrossingPassages(angleDeg: number): Point[][] {
   return [0.2, 0.2 + (angleDeg * Math.PI) / 180].map(angleRad => {
     const [dx, dy] = [250 * Math.cos(angleRad), 250 * Math.sin(angleRad)];
-    return createPolyline([400 - dx, 300 - dy], [400 + dx, 300 + dy]);
+    return buildPoints([400 - dx, 300 - dy], [400 + dx, 300 + dy]);
   });
 }
 
@@ -63,7 +59,7 @@ describe('suggestNetwork', () => {
     ['colour fill', { fillColour: '#f5c080' }],
     ['a photographed grid', { overlay: drawGrid(800, 130, '#0004', 3) + drawShadow() }],
     ['a label beside a wall', { overlay: drawLabel({ x: 250, y: 200 }, 9) }],
-    ['a leader line', { overlay: drawStroke(createPolyline([220, 186], [200, 110]), 'black', 2) }],
+    ['a leader line', { overlay: drawStroke(buildPoints([220, 186], [200, 110]), 'black', 2) }],
     ['a cross-section', { overlay: CROSS_SECTION }],
     [
       'a frame',
@@ -84,7 +80,7 @@ describe('suggestNetwork', () => {
   });
 
   it('suggests one line for a passage with a pale seam in its fill', async () => {
-    const seam = drawStroke(createPolyline([240, 218], [400, 362]), 'white', 2);
+    const seam = drawStroke(buildPoints([240, 218], [400, 362]), 'white', 2);
 
     const network = await suggestFor([MAIN_PASSAGE], { fillColour: '#f5c080', overlay: seam });
 
@@ -102,35 +98,35 @@ describe('suggestNetwork', () => {
   });
 
   it('leaves out an alcove', async () => {
-    const alcove = createPolyline([320, 290], [330, 279]);
+    const alcove = buildPoints([320, 290], [330, 279]);
 
     expect((await suggestFor([MAIN_PASSAGE, alcove])).passages).toHaveLength(1);
   });
 
   it('keeps a loop round an island of rock', async () => {
-    const oxbow = createPolyline([150, 325], [300, 480], [350, 317]);
+    const oxbow = buildPoints([150, 325], [300, 480], [350, 317]);
 
     expect(listDegrees(await suggestFor([MAIN_PASSAGE, oxbow]))).toEqual([1, 1, 3, 3]);
   });
 
   it('keeps a loop through a squeeze whose walls merge into one line', async () => {
     const overlay = [
-      drawStroke(createPolyline([232, 199], [548, 161]), 'black', 6, 'butt'),
-      drawStroke(createPolyline([220, 200], [384, 181]), 'white', 3, 'butt'),
-      drawStroke(createPolyline([389, 180], [560, 160]), 'white', 3, 'butt'),
+      drawStroke(buildPoints([232, 199], [548, 161]), 'black', 6, 'butt'),
+      drawStroke(buildPoints([220, 200], [384, 181]), 'white', 3, 'butt'),
+      drawStroke(buildPoints([389, 180], [560, 160]), 'white', 3, 'butt'),
     ].join('');
 
     expect(listDegrees(await suggestFor([MAIN_PASSAGE], { overlay }))).toEqual([1, 1, 3, 3]);
   });
 
   it('gives a ring two nodes, so that no passage ends where it starts', async () => {
-    const ring = createPolyline([200, 150], [600, 170], [560, 450], [220, 420], [200, 150]);
+    const ring = buildPoints([200, 150], [600, 170], [560, 450], [220, 420], [200, 150]);
 
     expect(listDegrees(await suggestFor([ring]))).toEqual([2, 2]);
   });
 
   it('flags the passage that bridges a break in the drawing', async () => {
-    const erasure = drawStroke(createPolyline([300, 312], [340, 268]), 'white', 6);
+    const erasure = drawStroke(buildPoints([300, 312], [340, 268]), 'white', 6);
 
     const network = await suggestFor(BRANCHED_PASSAGES, {
       fillColour: '#f5c080',

@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPoints } from '../../lib/editing/drawnCave';
-import { buildCaveMap, buildNode } from '../../support/caveBuilders';
+import { buildCaveMap, buildNode, buildPoints } from '../../support/caveBuilders';
 import { tapMap, tapMapQuickly } from '../../support/mapGestures';
 import { openEditor } from '../../support/openEditor';
 import { enterText, pressControl } from '../../support/renderApp';

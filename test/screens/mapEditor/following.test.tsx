@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildPoints } from '../../lib/editing/drawnCave';
-import { buildCave, buildCaveMap } from '../../support/caveBuilders';
+import { buildCave, buildCaveMap, buildPoints } from '../../support/caveBuilders';
 import { drawSurveyPixels } from '../../support/drawSurveyPixels';
 import { tapMapQuickly } from '../../support/mapGestures';
 import { finishFollowing, openEditor } from '../../support/openEditor';

@@ -1,6 +1,5 @@
 import type { CaveMap } from '../../../src/lib/cave/types';
-import { buildPoints } from '../../lib/editing/drawnCave';
-import { buildCave, buildCaveMap } from '../../support/caveBuilders';
+import { buildCave, buildCaveMap, buildPoints } from '../../support/caveBuilders';
 import { drawSurveyPixels } from '../../support/drawSurveyPixels';
 import { tapMap } from '../../support/mapGestures';
 import { finishFollowing, openEditor } from '../../support/openEditor';

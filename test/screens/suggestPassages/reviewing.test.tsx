@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listDegrees } from '../../lib/suggestions/reviewDriver';
+import { listDegrees } from '../../support/listDegrees';
 import { tapMap } from '../../support/mapGestures';
 import { enterText, pressControl } from '../../support/renderApp';
 import {

@@ -1,3 +1,4 @@
+import { convertToRadians } from '../../angles';
 import { getPointAlongPolyline } from '../../cave/geometry';
 import type { Point } from '../../cave/types';
 import type { Task } from '../task';
@@ -15,7 +16,7 @@ const MAX_FORK_SPACING_RADII = 7;
 const ARM_SAMPLE_RADII = 4;
 const MIN_ARM_SAMPLE_PX = 12;
 /** How far a passage may turn as it passes through a crossing between two forks. */
-const MAX_TURN_RAD = (35 * Math.PI) / 180;
+const MAX_TURN_RAD = convertToRadians(35);
 
 export type ArmPairs = [[Edge, Edge], [Edge, Edge]];
 

@@ -3,7 +3,7 @@ import { findRuns, listPixels, paintRuns } from './components';
 import { fillBorder, type Grid } from './grid';
 
 /** The distance of a pixel that is further than `maxDistance` from every source. */
-export const UNREACHED = 255;
+const UNREACHED = 255;
 
 export interface DistanceField {
   distances: Uint8Array;

@@ -1,4 +1,5 @@
 import type { Point } from '../../cave/types';
+import { clamp } from '../../clamp';
 
 /**
  * The size of a row-major raster. Every step leaves the outermost pixels empty, so that loops over
@@ -7,10 +8,6 @@ import type { Point } from '../../cave/types';
 export interface Grid {
   width: number;
   height: number;
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 export function getPixelPoint({ width }: Grid, index: number): Point {

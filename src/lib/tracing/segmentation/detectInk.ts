@@ -1,5 +1,5 @@
+import { clamp } from '../../clamp';
 import { listPixels } from '../raster/components';
-import { clamp } from '../raster/grid';
 import { forEachChunk, type Task } from '../task';
 import { findGridLines } from './findGridLines';
 import type { Contrast } from './measureContrast';

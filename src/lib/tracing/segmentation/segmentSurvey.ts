@@ -1,6 +1,6 @@
+import { clamp } from '../../clamp';
 import { labelCells } from '../labelling/labelCells';
 import { measureDistanceInside } from '../raster/distanceField';
-import { clamp } from '../raster/grid';
 import type { Task } from '../task';
 import type { PreparedSurvey, SurveyImage } from '../types';
 import { buildPassageMask } from './buildPassageMask';

@@ -7,7 +7,8 @@ import {
   type EditorAction,
 } from '../../../../src/lib/editing/editor';
 import { isAwaitingFollow } from '../../../../src/lib/editing/followLine';
-import { buildDrawnCave, buildPoints } from '../drawnCave';
+import { buildPoints } from '../../../support/caveBuilders';
+import { buildDrawnCave } from '../drawnCave';
 import { applyInputs, createEditor } from './editorDriver';
 
 const EMPTY = createEditor(buildDrawnCave({}), 'addPassage');

@@ -3,8 +3,8 @@ import {
   type EditorAction,
   type Tool,
 } from '../../../../src/lib/editing/editor';
-import { buildRoute } from '../../../support/caveBuilders';
-import { buildDrawnCave, buildPoints } from '../drawnCave';
+import { buildPoints, buildRoute } from '../../../support/caveBuilders';
+import { buildDrawnCave } from '../drawnCave';
 import { applyInputs, createEditor, type Input } from './editorDriver';
 
 const CAVE_MAP = buildDrawnCave(

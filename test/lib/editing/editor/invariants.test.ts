@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { sumLengthsM } from '../../../../src/lib/cave/geometry';
 import { FLOOD_RISKS, PASSAGE_TYPES, type CaveMap } from '../../../../src/lib/cave/types';
 import { computeLengthM, followLine, getPolyline, splitPassage } from '../../../../src/lib/editing';
 import {
@@ -10,7 +11,7 @@ import {
 } from '../../../../src/lib/editing/editor';
 import { buildCaveGraph, findBrokenRoutes, planRoute } from '../../../../src/lib/routing';
 import { buildRoute } from '../../../support/caveBuilders';
-import { buildDrawnCave, sumLengthsM } from '../drawnCave';
+import { buildDrawnCave } from '../drawnCave';
 import { applyInputs, createEditor, type Input } from './editorDriver';
 
 const INITIAL_MAP = buildDrawnCave(
