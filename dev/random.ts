@@ -4,7 +4,7 @@ const MULTIPLIER = 48271;
 /** Returns a number in [0, 1). */
 export type Random = () => number;
 
-/** Returns a Lehmer generator, whose sequence is the same on every run. `seed` must be a positive integer. */
+/** Returns a deterministic Lehmer generator. `seed` must be a positive integer. */
 export function createRandom(seed: number): Random {
   let state = seed;
   return () => {

@@ -8,7 +8,7 @@ test.use({ viewport: { width: 360, height: 640 } });
 test.beforeEach(({ page }) => page.clock.install());
 
 /** Taps twice at the centre of the button. The page's clock is paused between the two taps. */
-async function tapTwice(page: Page, name: string): Promise<void> {
+async function tapButtonTwice(page: Page, name: string): Promise<void> {
   const button = page.getByRole('button', { name, exact: true });
   await button.tap({ trial: true });
   const { x, y, width, height } = await button.evaluate(element =>
@@ -26,28 +26,28 @@ test('a double press of "Confirm and escape" starts at the first waypoint', asyn
 }) => {
   await preview.open(buildRouteSeed());
   await preview.tapButton('Escape');
-  await tapTwice(page, 'Confirm and escape');
+  await tapButtonTwice(page, 'Confirm and escape');
 
   await expect(page.getByText('Waypoint 1 of 4')).toBeVisible();
 });
 
 test('a double press of Next advances one waypoint', async ({ page, preview }) => {
   await preview.open(buildRouteSeed({ sources: [] }));
-  await tapTwice(page, 'Next');
+  await tapButtonTwice(page, 'Next');
 
   await expect(page.getByText('Waypoint 2 of 6')).toBeVisible();
 });
 
 test('a double press of Resume does not advance', async ({ page, preview }) => {
   await preview.open(buildRouteSeed({ sources: [], changes: { state: 'paused' } }));
-  await tapTwice(page, 'Resume');
+  await tapButtonTwice(page, 'Resume');
 
   await expect(page.getByText('Waypoint 1 of 6')).toBeVisible();
 });
 
 test('a double press of "Way blocked" leaves the detour open', async ({ page, preview }) => {
   await preview.open(buildEscapeSeed('echo-hall'));
-  await tapTwice(page, 'Way blocked');
+  await tapButtonTwice(page, 'Way blocked');
   await preview.tapButton('Escape');
 
   await expect(page.getByText('Avoid 1 blocked passage')).toBeVisible();
@@ -56,7 +56,7 @@ test('a double press of "Way blocked" leaves the detour open', async ({ page, pr
 test('a double press of "Keep going" does not press Back', async ({ page, preview }) => {
   await preview.open(buildRouteSeed());
   await preview.tapButton('End navigation');
-  await tapTwice(page, 'Keep going');
+  await tapButtonTwice(page, 'Keep going');
 
   await expect(page.getByText('Waypoint 4 of 6')).toBeVisible();
 });
@@ -64,7 +64,7 @@ test('a double press of "Keep going" does not press Back', async ({ page, previe
 test('a double press of "I am here" does not press Next', async ({ page, preview }) => {
   await preview.open(buildRouteSeed({ sources: [] }));
   await preview.tapButton('Steps');
-  await tapTwice(page, 'I am here: waypoint 5, The Oxbow');
+  await tapButtonTwice(page, 'I am here: waypoint 5, The Oxbow');
 
   await expect(page.getByText('Waypoint 5 of 6')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { buildPoints } from '../test/support/caveBuilders';
 import { drawStroke, renderDrawing } from '../test/support/surveyDrawing';
 import { tapRadio, waitUntilFollowed } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { centreMapOn, pinchMap, tapMap } from './support/mapGestures';
+import { centerMapOn, pinchMap, tapMap } from './support/mapGestures';
 import type { Preview } from './support/Preview';
 import { chooseSurveyFile } from './support/surveyFiles';
 
@@ -33,7 +33,7 @@ function drawSurvey() {
     height: 1200,
     passages: [[...ring, ENTRANCE]],
     passageWidthPx: 24,
-    fillColour: '#EBC882',
+    fillColor: '#EBC882',
     overlay: drawStroke(SCALE_BAR, 'black', 6, 'butt'),
   });
 }
@@ -52,13 +52,13 @@ async function importAndCalibrate(page: Page, preview: Preview) {
 async function traceRing(page: Page, preview: Preview) {
   await expect(page.getByRole('heading', { name: 'Edit map' })).toBeVisible();
   await pinchMap(page, { x: 800, y: 560 }, 4);
-  await centreMapOn(page, ENTRANCE);
+  await centerMapOn(page, ENTRANCE);
   await tapMap(page, ENTRANCE);
   await tapRadio(page, 'Entrance/exit');
   await tapRadio(page, 'Add passage');
   for (const station of [...STATIONS, ENTRANCE]) {
     // Each pan starts on the station that was tapped last.
-    await centreMapOn(page, station);
+    await centerMapOn(page, station);
     await tapMap(page, station);
     await waitUntilFollowed(page);
   }

@@ -1,7 +1,7 @@
 import { createSampleCaveMap } from '../dev/sample/sampleCave';
 import { expect, test } from './support/fixtures';
 import { performStrokes, tapMap } from './support/mapGestures';
-import { openOverview, planBetween } from './support/planning';
+import { openOverview, planRouteBetween } from './support/planning';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -30,7 +30,7 @@ test('a route with a via point is planned by touch, saved and navigated', async 
 
 test('the map takes more of a small screen than the planning panel', async ({ page, preview }) => {
   await openOverview(preview);
-  await planBetween({ page, preview }, 'Badger Hole', 'Crystal Pool');
+  await planRouteBetween({ page, preview }, 'Badger Hole', 'Crystal Pool');
 
   const map = await page.getByTestId('map').filter({ visible: true }).boundingBox();
   expect(map?.height).toBeGreaterThan(640 / 2);
@@ -38,7 +38,7 @@ test('the map takes more of a small screen than the planning panel', async ({ pa
 
 test('a swipe up on the panel shows the steps', async ({ page, preview }) => {
   await openOverview(preview);
-  await planBetween({ page, preview }, 'Top Entrance', 'Crystal Pool');
+  await planRouteBetween({ page, preview }, 'Top Entrance', 'Crystal Pool');
   const header = await page.getByRole('button', { name: 'Show route details' }).boundingBox();
   const from = { x: 100, y: (header?.y ?? 0) + 20 };
 
@@ -49,7 +49,7 @@ test('a swipe up on the panel shows the steps', async ({ page, preview }) => {
 
 test('every hazard of the route is named in full', async ({ page, preview }) => {
   await openOverview(preview);
-  await planBetween({ page, preview }, 'Badger Hole', 'Crystal Pool');
+  await planRouteBetween({ page, preview }, 'Badger Hole', 'Crystal Pool');
   const hazards = page.getByText(/Low flood risk$/);
 
   expect(await hazards.evaluate(text => text.scrollWidth <= text.clientWidth)).toBe(true);

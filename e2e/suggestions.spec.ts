@@ -1,13 +1,18 @@
 import { expect, test } from './support/fixtures';
 import { tapMap } from './support/mapGestures';
-import { answerCrossings, ON_BADGER_RUN, openSuggestions, traceFrom } from './support/suggestions';
+import {
+  answerCrossings,
+  ON_BADGER_RUN,
+  openSuggestions,
+  traceFromSeed,
+} from './support/suggestions';
 
 test('a cave suggested from one tap is reviewed, accepted and survives a restart', async ({
   page,
   preview,
 }) => {
   await openSuggestions(page, preview);
-  await traceFrom(page);
+  await traceFromSeed(page);
   await tapMap(page, ON_BADGER_RUN);
   await preview.tapButton('Drop');
   await preview.tapButton('Accept all');

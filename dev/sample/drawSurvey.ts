@@ -68,11 +68,11 @@ function drawWater(
 
 function drawBoulder(
   context: CanvasContext,
-  centre: Point,
+  center: Point,
   radiusPx: number,
   random: Random,
 ): void {
-  drawUnion(context, [createBoulder(centre, radiusPx, random)], INK.boulder, INK.detail, 1.6);
+  drawUnion(context, [createBoulder(center, radiusPx, random)], INK.boulder, INK.detail, 1.6);
 }
 
 /** Draws a line across the passage with ticks on its lower side: the symbol of a drop. */
@@ -96,8 +96,8 @@ function drawFloorDetail(context: CanvasContext, passage: DrawnPassage, random: 
     if (ledgeIndices.includes(index)) {
       drawLedge(context, point, halfWidthPx * 0.9);
     } else if (type === 'walk' && floodRisk === 'none' && random() < 0.2) {
-      const centre = offsetPoint(point, acrossRad, halfWidthPx * 0.5);
-      drawBoulder(context, centre, 5 + random() * 6, random);
+      const center = offsetPoint(point, acrossRad, halfWidthPx * 0.5);
+      drawBoulder(context, center, 5 + random() * 6, random);
     } else if (type === 'stoop' || type === 'crawl') {
       const { x, y } = offsetPoint(point, acrossRad, halfWidthPx * 0.7 * random());
       context.fillStyle = INK.detail;
@@ -125,8 +125,8 @@ export function drawSurvey({ cave, nodes, passages }: CaveMap): OffscreenCanvas 
   drawUnion(context, floors, INK.floor, INK.wall, 4);
   for (const node of nodes.filter(({ type }) => type === 'landmark')) {
     for (let index = 0; index < 13; index++) {
-      const centre = offsetPoint(node, random() * 2 * Math.PI, 48 + random() * 30);
-      drawBoulder(context, centre, 7 + random() * 10, random);
+      const center = offsetPoint(node, random() * 2 * Math.PI, 48 + random() * 30);
+      drawBoulder(context, center, 7 + random() * 10, random);
     }
   }
   for (const passage of drawnPassages) {

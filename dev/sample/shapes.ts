@@ -67,18 +67,18 @@ export function createTube(
 }
 
 /** Returns the polygon of a chamber or a pool. */
-export function createChamber(centre: Point, radiusPx: number, random: Random): Point[] {
+export function createChamber(center: Point, radiusPx: number, random: Random): Point[] {
   const vertexCount = Math.ceil((2 * Math.PI * radiusPx) / SAMPLE_SPACING_PX);
   return createRoughness(vertexCount, random).map((factor, index) =>
-    offsetPoint(centre, (2 * Math.PI * index) / vertexCount, radiusPx * factor ** 0.6),
+    offsetPoint(center, (2 * Math.PI * index) / vertexCount, radiusPx * factor ** 0.6),
   );
 }
 
-export function createBoulder(centre: Point, radiusPx: number, random: Random): Point[] {
+export function createBoulder(center: Point, radiusPx: number, random: Random): Point[] {
   const startRad = random() * Math.PI;
   return Array.from({ length: 5 }, (_, index) =>
     offsetPoint(
-      centre,
+      center,
       startRad + (2 * Math.PI * (index + random() * 0.6)) / 5,
       radiusPx * (0.7 + random() * 0.5),
     ),

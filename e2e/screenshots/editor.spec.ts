@@ -38,7 +38,7 @@ async function drawOnUntracedSurvey(page: Page, preview: Preview, points: Point[
   await tapMapQuickly(page, points);
 }
 
-async function selectSeveral(page: Page, preview: Preview) {
+async function selectSeveralPassages(page: Page, preview: Preview) {
   await openEditor(preview);
   await tapRadio(page, 'Edit');
   await tapRadio(page, 'Select several');
@@ -129,10 +129,12 @@ registerScreenshot('editor-move', async ({ page, preview }) => {
   await tapMap(page, ON_LETTERBOX);
 });
 
-registerScreenshot('editor-select-several', ({ page, preview }) => selectSeveral(page, preview));
+registerScreenshot('editor-select-several', ({ page, preview }) =>
+  selectSeveralPassages(page, preview),
+);
 
 registerScreenshot('editor-restyle', async ({ page, preview }) => {
-  await selectSeveral(page, preview);
+  await selectSeveralPassages(page, preview);
   await preview.tapButton('Set type or flood risk');
   await tapRadio(page, 'Pitch');
 });

@@ -2,7 +2,7 @@ import { createSampleCaveMap } from '../../dev/sample/sampleCave';
 import type { CaveMap } from '../../src/lib/cave/types';
 import { deleteNode, deletePassages, moveNode, updateNode } from '../../src/lib/editing';
 import { tapMap } from '../support/mapGestures';
-import { openOverview, planBetween } from '../support/planning';
+import { openOverview, planRouteBetween } from '../support/planning';
 import {
   LONG_CAVE_NAME,
   LONG_NODE_LABEL,
@@ -97,17 +97,17 @@ registerScreenshot('plan-empty', async ({ preview }) => {
 
 registerScreenshot('plan-found', async fixtures => {
   await openOverview(fixtures.preview);
-  await planBetween(fixtures, 'Top Entrance', 'Crystal Pool');
+  await planRouteBetween(fixtures, 'Top Entrance', 'Crystal Pool');
 });
 
 registerScreenshot('plan-long-names', async fixtures => {
   await openOverview(fixtures.preview, createLongNamesMap());
-  await planBetween(fixtures, 'Badger Hole', LONG_NODE_LABEL);
+  await planRouteBetween(fixtures, 'Badger Hole', LONG_NODE_LABEL);
 });
 
 registerScreenshot('plan-station-menu', async fixtures => {
   await openOverview(fixtures.preview);
-  await planBetween(fixtures, 'Top Entrance', 'Crystal Pool');
+  await planRouteBetween(fixtures, 'Top Entrance', 'Crystal Pool');
   await tapMap(fixtures.page, { x: 900, y: 640 });
 });
 
@@ -127,24 +127,24 @@ registerScreenshot('plan-details', async ({ preview }) => {
 
 registerScreenshot('plan-steps', async fixtures => {
   await openOverview(fixtures.preview);
-  await planBetween(fixtures, 'Badger Hole', 'Straw Grotto');
+  await planRouteBetween(fixtures, 'Badger Hole', 'Straw Grotto');
   await fixtures.preview.tapButton('Show route details');
   await fixtures.page.getByText('to Straw Grotto').scrollIntoViewIfNeeded();
 });
 
 registerScreenshot('plan-no-route', async fixtures => {
   await openOverview(fixtures.preview, deletePassages(sample, ['dry-bypass']));
-  await planBetween(fixtures, 'Top Entrance', 'Crystal Pool');
+  await planRouteBetween(fixtures, 'Top Entrance', 'Crystal Pool');
 });
 
 registerScreenshot('plan-no-way-out', async fixtures => {
   await openOverview(fixtures.preview, faultyMap);
-  await planBetween(fixtures, 'Badger Hole', 'Straw Grotto');
+  await planRouteBetween(fixtures, 'Badger Hole', 'Straw Grotto');
 });
 
 registerScreenshot('plan-no-way-out-details', async fixtures => {
   await openOverview(fixtures.preview, faultyMap);
-  await planBetween(fixtures, 'Badger Hole', 'Straw Grotto');
+  await planRouteBetween(fixtures, 'Badger Hole', 'Straw Grotto');
   await fixtures.preview.tapButton('Show route details');
 });
 
@@ -155,6 +155,6 @@ registerScreenshot('plan-broken-route', async ({ preview }) => {
 
 registerScreenshot('plan-name', async fixtures => {
   await openOverview(fixtures.preview);
-  await planBetween(fixtures, 'Top Entrance', 'Crystal Pool');
+  await planRouteBetween(fixtures, 'Top Entrance', 'Crystal Pool');
   await fixtures.preview.tapButton('Save route');
 });

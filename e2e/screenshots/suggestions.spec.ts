@@ -9,7 +9,7 @@ import {
   ON_BADGER_RUN,
   ON_GALLERY,
   openSuggestions,
-  traceFrom,
+  traceFromSeed,
 } from '../support/suggestions';
 
 const BLANK_PAPER = { x: 1200, y: 1000 };
@@ -20,7 +20,7 @@ function registerReviewScreenshot(
 ): void {
   registerScreenshot(name, async ({ page, preview }) => {
     await openSuggestions(page, preview);
-    await traceFrom(page);
+    await traceFromSeed(page);
     await reachState(page, preview);
   });
 }
@@ -37,7 +37,7 @@ registerScreenshot('suggestions-progress', async ({ page, preview }) => {
 
 registerScreenshot('suggestions-no-passage', async ({ page, preview }) => {
   await openSuggestions(page, preview);
-  await traceFrom(page, BLANK_PAPER);
+  await traceFromSeed(page, BLANK_PAPER);
 });
 
 registerScreenshot('suggestions-unreadable-image', async ({ page, preview }) => {
@@ -45,14 +45,14 @@ registerScreenshot('suggestions-unreadable-image', async ({ page, preview }) => 
   await page.evaluate(() => {
     window.createImageBitmap = () => Promise.reject(new Error('The image cannot be decoded'));
   });
-  await traceFrom(page);
+  await traceFromSeed(page);
 });
 
 registerScreenshot('suggestions-already-traced', async ({ page, preview }) => {
   await openEditor(preview, createSampleCaveMap());
   await preview.tapButton('Map tools');
   await preview.tapButton(/^Suggest passages/);
-  await traceFrom(page);
+  await traceFromSeed(page);
 });
 
 registerReviewScreenshot('suggestions-review', async (page, preview) => {

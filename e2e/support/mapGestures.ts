@@ -9,7 +9,7 @@ import type { MapTransform } from '../../src/lib/map/types';
 const FINGER_REST_MS = 200;
 /** From the centre of a pinch to each finger, when the fingers are closest. */
 const PINCH_RADIUS_DP = 30;
-const CENTRE_TOLERANCE_DP = 25;
+const CENTER_TOLERANCE_DP = 25;
 const MAX_PAN_DP = 160;
 const MAX_PAN_COUNT = 8;
 
@@ -111,7 +111,7 @@ export async function dragOnMap(
   await performStrokes(page, [{ from: start, to: end }], { beforeRelease });
 }
 
-function locateMapCentre(page: Page): Promise<Point> {
+function locateMapCenter(page: Page): Promise<Point> {
   return locateMap(page).evaluate(map => {
     const { x, y, width, height } = map.getBoundingClientRect();
     return { x: x + width / 2, y: y + height / 2 };
@@ -121,23 +121,23 @@ function locateMapCentre(page: Page): Promise<Point> {
 /** Drags by `changeDp` from the centre of the map. The first 10 dp only start the pan. */
 export async function panMap(page: Page, changeDp: Point): Promise<void> {
   await getMapTransform(page);
-  const from = await locateMapCentre(page);
+  const from = await locateMapCenter(page);
   await performStrokes(page, [{ from, to: { x: from.x + changeDp.x, y: from.y + changeDp.y } }]);
 }
 
 /** Pans until `imagePoint` is near the middle of the map, which no control covers. */
-export async function centreMapOn(page: Page, imagePoint: Point): Promise<void> {
+export async function centerMapOn(page: Page, imagePoint: Point): Promise<void> {
   for (let panCount = 0; panCount < MAX_PAN_COUNT; panCount++) {
     const position = projectPoint(imagePoint, await getMapTransform(page));
-    const centre = await locateMapCentre(page);
-    const distanceDp = measureDistancePx(position, centre);
-    if (distanceDp <= CENTRE_TOLERANCE_DP) {
+    const center = await locateMapCenter(page);
+    const distanceDp = measureDistancePx(position, center);
+    if (distanceDp <= CENTER_TOLERANCE_DP) {
       return;
     }
     const fraction = Math.min(1, MAX_PAN_DP / distanceDp);
     await panMap(page, {
-      x: (centre.x - position.x) * fraction,
-      y: (centre.y - position.y) * fraction,
+      x: (center.x - position.x) * fraction,
+      y: (center.y - position.y) * fraction,
     });
   }
 }

@@ -13,7 +13,7 @@ export async function openOverview(
 }
 
 /** Opens Plan Route and chooses both ends from the searchable list. */
-export async function planBetween(
+export async function planRouteBetween(
   { page, preview }: { page: Page; preview: Preview },
   startName: string,
   endName: string,

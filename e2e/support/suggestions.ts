@@ -13,7 +13,7 @@ export async function openSuggestions(page: Page, preview: Preview): Promise<voi
   await preview.tapButton('Suggest passages');
 }
 
-export async function traceFrom(page: Page, seed: Point = ON_GALLERY): Promise<void> {
+export async function traceFromSeed(page: Page, seed: Point = ON_GALLERY): Promise<void> {
   await tapMap(page, seed);
   await waitUntilFollowed(page);
 }

@@ -157,7 +157,7 @@ describe('before the trip', () => {
 });
 
 describe('saving', () => {
-  async function saveAs(name: string) {
+  async function saveRouteAs(name: string) {
     await pressControl('Save route');
     enterText('Route name', name);
     await pressControl('Save and navigate');
@@ -165,7 +165,7 @@ describe('saving', () => {
 
   test('needs a name', async () => {
     const app = await openPlanner(LOOP_CAVE, 'Entrance', 'Pool');
-    await saveAs('  ');
+    await saveRouteAs('  ');
 
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
     expect(await app.readSavedRoutes()).toEqual([]);
@@ -173,7 +173,7 @@ describe('saving', () => {
 
   test('stores the route', async () => {
     const app = await openPlanner(LOOP_CAVE, 'Entrance', 'Pool');
-    await saveAs('Sunday trip');
+    await saveRouteAs('Sunday trip');
 
     expect(await app.readSavedRoutes()).toMatchObject([
       {
@@ -201,7 +201,7 @@ describe('saving', () => {
 
   test('opens Navigate directly above the overview', async () => {
     const app = await openPlanner(LOOP_CAVE, 'Entrance', 'Pool');
-    await saveAs('Sunday trip');
+    await saveRouteAs('Sunday trip');
 
     expect(screen.getByText('Waypoint 1 of 3')).toBeOnTheScreen();
     expect(app.navigationRef.getRootState()?.routes.map(route => route.name)).toEqual([

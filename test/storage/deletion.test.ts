@@ -32,7 +32,7 @@ async function expectOnlyOtherCave(): Promise<void> {
 }
 
 /** Returns a view of `storage` whose mutations all fail after the first `mutationCount`. */
-function killAfter(mutationCount: number): FakeStorage {
+function createInterruptedStorage(mutationCount: number): FakeStorage {
   let remainingCount = mutationCount;
   function limitCalls<Argument>(mutate: (argument: Argument) => Promise<void>) {
     return (argument: Argument) =>
@@ -92,7 +92,7 @@ test('the open map of a deleted cave becomes missing', async () => {
 
 test.each([0, 1])('a deletion that fails after %i steps leaves the cave intact', async count => {
   const expectedContents = listContents(storage);
-  const dataStore = await launchDataStore(killAfter(count));
+  const dataStore = await launchDataStore(createInterruptedStorage(count));
   await expect(dataStore.deleteCave(CAVE_ID)).rejects.toThrow('Simulated kill');
   expect(await reloadCaveMap(storage)).toEqual(buildRoutedCave());
   expect(listContents(storage)).toEqual(expectedContents);
@@ -101,7 +101,7 @@ test.each([0, 1])('a deletion that fails after %i steps leaves the cave intact',
 test.each([2, 3, 4, 5])('launch finishes a deletion killed after %i steps', async count => {
   // A damaged cave disables the removal of stray files, so only the deletion record can help.
   storage.keyValueStore.values.set(`cave/${OTHER_CAVE_ID}/summary`, 'corrupt');
-  await (await launchDataStore(killAfter(count))).deleteCave(CAVE_ID);
+  await (await launchDataStore(createInterruptedStorage(count))).deleteCave(CAVE_ID);
   await launchDataStore(storage);
   await expectOnlyOtherCave();
 });

@@ -9,10 +9,10 @@ export interface Drawing {
   /** Centrelines. Passages that touch are drawn as one open space. */
   passages: Point[][];
   passageWidthPx: number;
-  paperColour?: string;
-  wallColour?: string;
+  paperColor?: string;
+  wallColor?: string;
   /** The colour between the walls; the paper's by default. */
-  fillColour?: string;
+  fillColor?: string;
   /** Leaves the ends of passages without a wall, like entrances. */
   hasOpenEnds?: boolean;
   /** SVG elements to draw over the passages. */
@@ -21,14 +21,9 @@ export interface Drawing {
 
 const WALL_WIDTH_PX = 3;
 
-export function drawStroke(
-  points: Point[],
-  colour: string,
-  widthPx: number,
-  cap = 'round',
-): string {
+export function drawStroke(points: Point[], color: string, widthPx: number, cap = 'round'): string {
   const coordinates = points.map(({ x, y }) => `${x},${y}`).join(' ');
-  return `<polyline points="${coordinates}" fill="none" stroke="${colour}" stroke-width="${widthPx}"
+  return `<polyline points="${coordinates}" fill="none" stroke="${color}" stroke-width="${widthPx}"
     stroke-linejoin="round" stroke-linecap="${cap}"/>`;
 }
 
@@ -41,17 +36,12 @@ export function drawLabel({ x, y }: Point, letterCount: number): string {
   ).join('');
 }
 
-export function drawGrid(
-  extentPx: number,
-  spacingPx: number,
-  colour: string,
-  angleDeg = 0,
-): string {
+export function drawGrid(extentPx: number, spacingPx: number, color: string, angleDeg = 0): string {
   let lines = '';
   for (let offset = -extentPx; offset <= 2 * extentPx; offset += spacingPx) {
     const line = buildPoints([offset, -extentPx], [offset, 2 * extentPx]);
     const transposed = line.map(({ x, y }) => ({ x: y, y: x }));
-    lines += drawStroke(line, colour, 2) + drawStroke(transposed, colour, 2);
+    lines += drawStroke(line, color, 2) + drawStroke(transposed, color, 2);
   }
   return `<g transform="rotate(${angleDeg})">${lines}</g>`;
 }
@@ -68,13 +58,13 @@ export function drawShadow(): string {
 /** Returns the drawing as a PNG file's bytes. */
 export function renderDrawing(drawing: Drawing): Promise<Buffer> {
   const { width, height, passages, passageWidthPx, overlay = '' } = drawing;
-  const { paperColour = 'white', wallColour = 'black', fillColour = paperColour } = drawing;
+  const { paperColor = 'white', wallColor = 'black', fillColor = paperColor } = drawing;
   const cap = drawing.hasOpenEnds ? 'butt' : 'round';
   const outerWidthPx = passageWidthPx + 2 * WALL_WIDTH_PX;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-    <rect width="100%" height="100%" fill="${paperColour}"/>
-    ${passages.map(points => drawStroke(points, wallColour, outerWidthPx, cap)).join('')}
-    ${passages.map(points => drawStroke(points, fillColour, passageWidthPx)).join('')}
+    <rect width="100%" height="100%" fill="${paperColor}"/>
+    ${passages.map(points => drawStroke(points, wallColor, outerWidthPx, cap)).join('')}
+    ${passages.map(points => drawStroke(points, fillColor, passageWidthPx)).join('')}
     ${overlay}
   </svg>`;
   return sharp(Buffer.from(svg)).png().toBuffer();

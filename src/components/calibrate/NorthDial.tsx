@@ -27,9 +27,9 @@ interface NorthDialProps {
 
 /** An arrow over the map, turned by its knob. Other touches reach the map, to pan it beneath. */
 export function NorthDial({ northOffsetDeg, onChange }: NorthDialProps): ReactElement {
-  const [radius, setRadius] = useState(MAX_RADIUS_DP);
+  const [radiusDp, setRadiusDp] = useState(MAX_RADIUS_DP);
   const angleRad = convertToRadians(northOffsetDeg);
-  const knob = { x: radius * Math.sin(angleRad), y: -radius * Math.cos(angleRad) };
+  const knob = { x: radiusDp * Math.sin(angleRad), y: -radiusDp * Math.cos(angleRad) };
   /** The window position about which the finger turns during a drag. */
   const pivot = useRef(ORIGIN);
 
@@ -59,15 +59,16 @@ export function NorthDial({ northOffsetDeg, onChange }: NorthDialProps): ReactEl
   );
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const room = (Math.min(layout.width, layout.height) - KNOB_SIZE_DP) / 2 - EDGE_MARGIN_DP;
-    setRadius(Math.min(MAX_RADIUS_DP, room));
+    const availableRadiusDp =
+      (Math.min(layout.width, layout.height) - KNOB_SIZE_DP) / 2 - EDGE_MARGIN_DP;
+    setRadiusDp(Math.min(MAX_RADIUS_DP, availableRadiusDp));
   }
 
   return (
     <View style={styles.area} onLayout={handleLayout}>
-      {radius >= MIN_RADIUS_DP && (
+      {radiusDp >= MIN_RADIUS_DP && (
         <>
-          <NorthArrow radius={radius} northOffsetDeg={northOffsetDeg} />
+          <NorthArrow radiusDp={radiusDp} northOffsetDeg={northOffsetDeg} />
           <GestureDetector gesture={gesture}>
             <View
               testID="north-knob"
@@ -89,23 +90,27 @@ export function NorthDial({ northOffsetDeg, onChange }: NorthDialProps): ReactEl
 }
 
 interface NorthArrowProps {
-  radius: number;
+  radiusDp: number;
   northOffsetDeg: number;
 }
 
-function NorthArrow({ radius, northOffsetDeg }: NorthArrowProps): ReactElement {
+function NorthArrow({ radiusDp, northOffsetDeg }: NorthArrowProps): ReactElement {
   const { casing, danger, ink } = MAP_COLORS;
-  const half = radius + EDGE_MARGIN_DP;
-  const tipY = KNOB_SIZE_DP / 2 + 2 - radius;
-  const shaft = `M0 ${radius}V${tipY + 12}`;
+  const halfSizeDp = radiusDp + EDGE_MARGIN_DP;
+  const tipY = KNOB_SIZE_DP / 2 + 2 - radiusDp;
+  const shaft = `M0 ${radiusDp}V${tipY + 12}`;
   return (
     <View
       testID="north-arrow"
       style={[styles.arrow, { transform: [{ rotate: `${northOffsetDeg}deg` }] }]}
     >
-      <Svg width={2 * half} height={2 * half} viewBox={`${-half} ${-half} ${2 * half} ${2 * half}`}>
-        <Circle r={radius} fill="none" stroke={casing} strokeWidth={5} />
-        <Circle r={radius} fill="none" stroke={ink} strokeWidth={1.5} strokeDasharray={[2, 5]} />
+      <Svg
+        width={2 * halfSizeDp}
+        height={2 * halfSizeDp}
+        viewBox={`${-halfSizeDp} ${-halfSizeDp} ${2 * halfSizeDp} ${2 * halfSizeDp}`}
+      >
+        <Circle r={radiusDp} fill="none" stroke={casing} strokeWidth={5} />
+        <Circle r={radiusDp} fill="none" stroke={ink} strokeWidth={1.5} strokeDasharray={[2, 5]} />
         <Path d={shaft} stroke={casing} strokeWidth={5} />
         <Path
           d={`M0 ${tipY}l10 24l-10 -6l-10 6z`}

@@ -32,7 +32,7 @@ export function ScaleStep({ form, imageWidthPx, onNext }: ScaleStepProps): React
   const pointsError = hasSubmitted || draft.points.length === 2 ? result.errors.points : null;
   const distanceError = hasSubmitted ? result.errors.distance : null;
 
-  function submit(): void {
+  function submitScale(): void {
     setHasSubmitted(true);
     if (result.metresPerPixel !== null || result.errors.points) {
       Keyboard.dismiss();
@@ -44,7 +44,7 @@ export function ScaleStep({ form, imageWidthPx, onNext }: ScaleStepProps): React
 
   return (
     <StepPanel
-      footer={<Button label={result.isScaleKept ? 'Keep scale' : 'Next'} onPress={submit} />}
+      footer={<Button label={result.isScaleKept ? 'Keep scale' : 'Next'} onPress={submitScale} />}
       prompt={
         pointsError ? (
           <Banner tone="warning" message={pointsError} />
@@ -67,7 +67,7 @@ export function ScaleStep({ form, imageWidthPx, onNext }: ScaleStepProps): React
               : `The image is ${formatLength(result.metresPerPixel * imageWidthPx, draft.unit)} wide.`
           }
           onChangeText={distanceText => updateDraft({ distanceText })}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitScale}
           style={styles.field}
         />
         <View style={styles.units}>

@@ -43,7 +43,7 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
 
   const { imageSize, surveyLayout, shapes } = useCaveGeometry(caveMap);
   const controls = useMapTransform({ imageSize, size, insets, fitPadding, nodes, fitPoints });
-  const { viewport, liveTransform, zoomBy, zoomToPoints, revealPoint } = controls;
+  const { viewport, liveTransform, zoomByFactor, zoomToPoints, revealPoint } = controls;
   const handles = useDragHandles(props, shapes, viewport);
   const input = useMapInput(props, { imageSize, nodes, shapes, lines, markers }, controls);
   const gesture = useMapGesture({ ...controls, ...input, mapId, handles });
@@ -58,7 +58,7 @@ export function CaveMapView(props: CaveMapViewProps): ReactElement {
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    zoomBy(nativeEvent.actionName === 'zoomIn' ? ZOOM_STEP_FACTOR : 1 / ZOOM_STEP_FACTOR);
+    zoomByFactor(nativeEvent.actionName === 'zoomIn' ? ZOOM_STEP_FACTOR : 1 / ZOOM_STEP_FACTOR);
   }
 
   return (

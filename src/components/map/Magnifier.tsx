@@ -52,7 +52,7 @@ export function Magnifier({
     }
     const finger = projectPoint(drag.point, liveTransform.get());
     const y = Math.max(area.minY + RADIUS_DP, finger.y - OFFSET_DP);
-    // Near the top edge it swings round the finger, on the side that has more room.
+    // Near the top edge it rotates about the finger, on the side that has more room.
     const side = finger.x < (area.minX + area.maxX) / 2 ? 1 : -1;
     const sideOffset = Math.sqrt(Math.max(0, OFFSET_DP ** 2 - (finger.y - y) ** 2));
     const x = clamp(finger.x + side * sideOffset, area.minX + RADIUS_DP, area.maxX - RADIUS_DP);

@@ -37,17 +37,17 @@ export function MapControls({
 }: MapControlsProps): ReactElement {
   const [isLegendOpen, setIsLegendOpen] = useState(false);
 
-  function reportLayout(corner: ControlCorner): (event: LayoutChangeEvent) => void {
+  function createLayoutHandler(corner: ControlCorner): (event: LayoutChangeEvent) => void {
     return ({ nativeEvent }) => onCornerLayout(corner, nativeEvent.layout);
   }
 
   return (
     <MapControlSizeContext value={controlSize}>
       <View style={[styles.area, insets]}>
-        <View style={[styles.column, styles.left]} onLayout={reportLayout('topLeft')}>
+        <View style={[styles.column, styles.left]} onLayout={createLayoutHandler('topLeft')}>
           {leftControls}
         </View>
-        <View style={styles.bottom} onLayout={reportLayout('bottomLeft')}>
+        <View style={styles.bottom} onLayout={createLayoutHandler('bottomLeft')}>
           <View style={styles.keyRow}>
             {hasLegend && (
               <MapButton icon={List} label="Show legend" onPress={() => setIsLegendOpen(true)} />
@@ -56,7 +56,7 @@ export function MapControls({
           </View>
           {notice}
         </View>
-        <View style={[styles.column, styles.right]} onLayout={reportLayout('topRight')}>
+        <View style={[styles.column, styles.right]} onLayout={createLayoutHandler('topRight')}>
           {rightControls}
           <MapButton icon={Maximize} label="Fit map to screen" onPress={onFit} />
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 
 import { LABEL_FONT_SIZE_DP, LABEL_LINE_HEIGHT_EM, LABEL_PADDING_DP } from '../../lib/map/labels';
-import { labelScene, type LabelScene } from '../../lib/map/labelScene';
+import { placeSceneLabels, type LabelScene } from '../../lib/map/labelScene';
 import type { MapMarker } from '../../lib/map/types';
 import { FONTS, MAX_FONT_SCALE } from '../../styles/theme';
 import { useMapStyle } from './useMapStyle';
@@ -16,7 +16,7 @@ const MARKER_TEXT_BOX_DP = 28;
 export function MapLabels(scene: LabelScene): ReactElement {
   const { colors } = useMapStyle();
   const fontSize = LABEL_FONT_SIZE_DP * Math.min(MAX_FONT_SCALE, PixelRatio.getFontScale());
-  const labels = labelScene(scene, fontSize);
+  const labels = placeSceneLabels(scene, fontSize);
   const textStyle = {
     fontSize,
     lineHeight: fontSize * LABEL_LINE_HEIGHT_EM,

@@ -36,22 +36,22 @@ const ROUTE_WIDTH_DP = 5.5;
 const ROUTE_CASING_WIDTH_DP = 9;
 
 /** Round caps lengthen each dash by the line's width, and turn a dash of this length into a dot. */
-const DOT = 0.1;
+const DOT_DP = 0.1;
 
 const PASSAGE_DASHES: Record<PassageType, number[] | undefined> = {
   walk: undefined,
   stoop: [16, 6],
   crawl: [4.5, 6.5],
-  squeeze: [DOT, 5.5],
-  climb: [7, 5.5, DOT, 5.5, DOT, 5.5],
-  pitch: [8, 6, DOT, 6],
+  squeeze: [DOT_DP, 5.5],
+  climb: [7, 5.5, DOT_DP, 5.5, DOT_DP, 5.5],
+  pitch: [8, 6, DOT_DP, 6],
   water: undefined,
 };
 
 const PATTERN_DASHES: Record<PassageAppearance['pattern'], number[] | undefined> = {
   solid: undefined,
   dashed: [6, 8],
-  dotted: [DOT, 7],
+  dotted: [DOT_DP, 7],
 };
 
 function createStroke(style: MapStyle, stroke: string, widthDp: number, dashes?: number[]): Paint {

@@ -6,7 +6,7 @@ export const CONTROL_MARGIN_DP = 10;
 
 export type ControlCorner = 'topLeft' | 'topRight' | 'bottomLeft';
 
-const EMPTY: Size = { width: 0, height: 0 };
+const EMPTY_SIZE: Size = { width: 0, height: 0 };
 const MIN_FIT_PADDING: Insets = { top: 44, right: 80, bottom: 60, left: 36 };
 /** From a control to the centre of the nearest fitted symbol. */
 const FIT_GAP_DP = 14;
@@ -37,8 +37,12 @@ function computeFitPadding({ topLeft, topRight, bottomLeft }: Record<ControlCorn
 
 /** Tracks where the controls are, so that labels and fitting can avoid them. */
 export function useControlLayout(mapSize: Size | null, insets: Insets): ControlLayout {
-  const [sizes, setSizes] = useState({ topLeft: EMPTY, topRight: EMPTY, bottomLeft: EMPTY });
-  const { width, height } = mapSize ?? EMPTY;
+  const [sizes, setSizes] = useState({
+    topLeft: EMPTY_SIZE,
+    topRight: EMPTY_SIZE,
+    bottomLeft: EMPTY_SIZE,
+  });
+  const { width, height } = mapSize ?? EMPTY_SIZE;
   const left = insets.left + CONTROL_MARGIN_DP;
   const top = insets.top + CONTROL_MARGIN_DP;
   const right = width - insets.right - CONTROL_MARGIN_DP;

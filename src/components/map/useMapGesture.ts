@@ -43,7 +43,7 @@ export function useMapGesture(options: MapGestureOptions): ComposedGesture {
   const sharedHandles = useSharedValue(handles);
   useEffect(() => sharedHandles.set(handles), [sharedHandles, handles]);
   /** The handle under the finger, and the image point at which the finger landed. */
-  const grip = useSharedValue<{ handle: DragHandle; touchPoint: Point } | null>(null);
+  const dragOrigin = useSharedValue<{ handle: DragHandle; touchPoint: Point } | null>(null);
   const isPanning = useSharedValue(false);
   const isPinching = useSharedValue(false);
   const hasSecondFinger = useSharedValue(false);
@@ -51,7 +51,7 @@ export function useMapGesture(options: MapGestureOptions): ComposedGesture {
   return useMemo(() => {
     function cancelDrag(): void {
       'worklet';
-      grip.set(null);
+      dragOrigin.set(null);
       dragState.set(null);
     }
 
@@ -90,7 +90,9 @@ export function useMapGesture(options: MapGestureOptions): ComposedGesture {
       .averageTouches(true)
       .onBegin(event => {
         const handle = findDragHandle(sharedHandles.get(), event, liveTransform.get());
-        grip.set(handle && { handle, touchPoint: unprojectPoint(event, liveTransform.get()) });
+        dragOrigin.set(
+          handle && { handle, touchPoint: unprojectPoint(event, liveTransform.get()) },
+        );
       })
       .onStart(() => {
         isPanning.set(true);
@@ -99,9 +101,9 @@ export function useMapGesture(options: MapGestureOptions): ComposedGesture {
         if (event.numberOfPointers > 1) {
           cancelDrag();
         }
-        const currentGrip = grip.get();
-        if (currentGrip) {
-          const { handle, touchPoint } = currentGrip;
+        const origin = dragOrigin.get();
+        if (origin) {
+          const { handle, touchPoint } = origin;
           dragState.set({ handle, point: getDraggedPoint(handle, touchPoint, event) });
         } else {
           const changeDp = { x: event.changeX, y: event.changeY };
@@ -110,9 +112,9 @@ export function useMapGesture(options: MapGestureOptions): ComposedGesture {
       })
       .onEnd((event, isSuccessful) => {
         isPanning.set(false);
-        const currentGrip = grip.get();
-        if (currentGrip && isSuccessful) {
-          const { handle, touchPoint } = currentGrip;
+        const origin = dragOrigin.get();
+        if (origin && isSuccessful) {
+          const { handle, touchPoint } = origin;
           const point = getDraggedPoint(handle, touchPoint, event);
           scheduleOnRN(onInput, { kind: 'dragEnd', target: handle.target, point });
         } else {
@@ -145,7 +147,7 @@ export function useMapGesture(options: MapGestureOptions): ComposedGesture {
     liveTransform,
     sharedHandles,
     dragState,
-    grip,
+    dragOrigin,
     isPanning,
     isPinching,
     hasSecondFinger,

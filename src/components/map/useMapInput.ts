@@ -19,7 +19,7 @@ interface MapInput {
 export function useMapInput(
   { onTap, onDragEnd, isDoubleTapZoomEnabled = true }: CaveMapViewProps,
   content: HitTestContent,
-  { zoomBy, stopFitting }: MapTransformControls,
+  { zoomByFactor, stopFitting }: MapTransformControls,
 ): MapInput {
   const dragState = useSharedValue<DragState | null>(null);
   const previousTap = useRef<TimedTap | null>(null);
@@ -32,7 +32,7 @@ export function useMapInput(
     } else if (isDoubleTapZoomEnabled && isDoubleTap(previousTap.current, event.tap)) {
       // Recognised here, because a double-tap gesture would delay every single tap.
       previousTap.current = null;
-      zoomBy(ZOOM_STEP_FACTOR, event.tap);
+      zoomByFactor(ZOOM_STEP_FACTOR, event.tap);
     } else {
       previousTap.current = event.tap;
       onTap?.(resolveTap(event.tap, event.transform, content));

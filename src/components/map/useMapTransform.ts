@@ -36,7 +36,7 @@ export interface MapTransformControls {
   keepTransform(transform: MapTransform): void;
   /** Keeps the map still through later resizes. */
   stopFitting(): void;
-  zoomBy(factor: number, focus?: Point): void;
+  zoomByFactor(factor: number, focus?: Point): void;
   zoomToFit(): void;
   zoomToPoints(points: readonly Point[]): void;
   revealPoint(point: Point): void;
@@ -62,7 +62,7 @@ export function useMapTransform(options: MapTransformOptions): MapTransformContr
     [fitPoints],
   );
 
-  function moveTo(target: MapTransform): void {
+  function animateTransform(target: MapTransform): void {
     // The overlay is drawn for the destination at once, and the animation carries it there.
     setTransform(target);
     liveTransform.set(
@@ -83,33 +83,35 @@ export function useMapTransform(options: MapTransformOptions): MapTransformContr
       : fitBounds(getSizeBounds(imageSize), limits.clearArea, imageSize);
   }
 
-  const fitTo = useLatestCallback((target: FitTarget) => {
+  const setFitTarget = useLatestCallback((target: FitTarget) => {
     fitTarget.current = target;
     if (size && target) {
-      moveTo(computeFit(target));
+      animateTransform(computeFit(target));
     }
   });
 
   // Compared by value, so that an equal array or object does not start an animation.
   const fitKey = JSON.stringify([paddedArea, fitPointBounds]);
-  useLayoutEffect(() => fitTo(fitTarget.current), [fitTo, limits, fitKey]);
+  useLayoutEffect(() => setFitTarget(fitTarget.current), [setFitTarget, limits, fitKey]);
 
   const keepTransform = useLatestCallback((userTransform: MapTransform) => {
     fitTarget.current = null;
     setTransform(userTransform);
   });
 
-  const zoomBy = useLatestCallback((factor: number, focus?: Point) => {
+  const zoomByFactor = useLatestCallback((factor: number, focus?: Point) => {
     if (transform) {
       fitTarget.current = null;
-      moveTo(zoomTransform(transform, factor, focus ?? getBoundsCenter(limits.clearArea), limits));
+      animateTransform(
+        zoomTransform(transform, factor, focus ?? getBoundsCenter(limits.clearArea), limits),
+      );
     }
   });
 
   const revealPoint = useLatestCallback((point: Point) => {
     if (transform && !containsPoint(paddedArea, projectPoint(point, transform))) {
       fitTarget.current = null;
-      moveTo(alignPoints(point, getBoundsCenter(paddedArea), transform.scale));
+      animateTransform(alignPoints(point, getBoundsCenter(paddedArea), transform.scale));
     }
   });
 
@@ -118,10 +120,10 @@ export function useMapTransform(options: MapTransformOptions): MapTransformContr
     viewport: useMemo(() => size && transform && { size, transform }, [size, transform]),
     limits,
     keepTransform,
-    stopFitting: () => fitTo(null),
-    zoomBy,
-    zoomToFit: () => fitTo('default'),
-    zoomToPoints: points => fitTo(points.length > 0 ? computeBounds(points) : 'default'),
+    stopFitting: () => setFitTarget(null),
+    zoomByFactor,
+    zoomToFit: () => setFitTarget('default'),
+    zoomToPoints: points => setFitTarget(points.length > 0 ? computeBounds(points) : 'default'),
     revealPoint,
   };
 }

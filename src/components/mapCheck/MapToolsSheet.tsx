@@ -16,7 +16,7 @@ export function MapToolsSheet({
   onCalibrate,
   onClose,
 }: MapToolsSheetProps): ReactElement {
-  function closeAfter(action: () => void): () => void {
+  function createClosingHandler(action: () => void): () => void {
     return () => {
       action();
       onClose();
@@ -28,7 +28,7 @@ export function MapToolsSheet({
       label: 'Calibrate',
       description: 'Change the scale or north',
       icon: Ruler,
-      onPress: closeAfter(onCalibrate),
+      onPress: createClosingHandler(onCalibrate),
     },
   ];
   if (onOpenEscapeView) {
@@ -36,7 +36,7 @@ export function MapToolsSheet({
       label: 'Escape view',
       description: 'Time to an exit, and what a flood cuts off',
       icon: LifeBuoy,
-      onPress: closeAfter(onOpenEscapeView),
+      onPress: createClosingHandler(onOpenEscapeView),
     });
   }
   return <MenuSheet title="Map tools" items={items} onClose={onClose} />;

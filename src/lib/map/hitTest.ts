@@ -58,11 +58,11 @@ export function resolveTap(
   const touchBounds = createBoundsAround(target, radiusPx);
   const imageBounds = getSizeBounds(imageSize);
 
-  function hitSymbols(symbols: readonly Candidate[]): string[] {
+  function findSymbolHits(symbols: readonly Candidate[]): string[] {
     return selectHits(symbols, target, radiusPx, STACKED_SYMBOL_DP * pixelsPerDp);
   }
 
-  function hitLines(polylines: readonly Omit<MapLine, 'kind'>[]): string[] {
+  function findLineHits(polylines: readonly Omit<MapLine, 'kind'>[]): string[] {
     const candidates = polylines
       .filter(({ points }) => points.length > 1)
       .map(({ id, points }) => ({ id, ...projectOntoPolyline(points, target).point }));
@@ -76,9 +76,9 @@ export function resolveTap(
     point: clampPoint(target, imageBounds),
     isOnImage: containsPoint(imageBounds, target),
     pixelsPerDp,
-    nodeIds: hitSymbols(nodes),
-    passageIds: hitLines(nearbyPassages),
-    lineIds: hitLines(lines),
-    markerIds: hitSymbols(markers),
+    nodeIds: findSymbolHits(nodes),
+    passageIds: findLineHits(nearbyPassages),
+    lineIds: findLineHits(lines),
+    markerIds: findSymbolHits(markers),
   };
 }

@@ -24,7 +24,7 @@ export interface LabelScene {
   controlBoxes: readonly Bounds[];
 }
 
-export function labelScene(scene: LabelScene, fontSizeDp: number): PlacedLabel[] {
+export function placeSceneLabels(scene: LabelScene, fontSizeDp: number): PlacedLabel[] {
   const { viewport, nodes, signs, shapes, lines, pinPositions, controlBoxes } = scene;
   const avoidedLines = shapes.length > MAX_AVOIDED_PASSAGE_COUNT ? [] : [...shapes, ...lines];
   const signBoxes = [...signs.arrows, ...signs.impassablePositions].map(position =>

@@ -70,22 +70,22 @@ function listCandidateBoxes(
   text: string,
   { fontSizeDp, area }: LabelLayout,
 ): Bounds[] {
-  const halfWidth = estimateWidthDp(text, fontSizeDp) / 2;
-  const halfHeight = (fontSizeDp * LABEL_LINE_HEIGHT_EM) / 2;
-  const clearance = symbolRadiusDp + LABEL_GAP_DP;
+  const halfWidthDp = estimateWidthDp(text, fontSizeDp) / 2;
+  const halfHeightDp = (fontSizeDp * LABEL_LINE_HEIGHT_EM) / 2;
+  const clearanceDp = symbolRadiusDp + LABEL_GAP_DP;
   // A label above or below slides sideways to stay on screen, while it still spans its symbol.
-  const shift = clamp(x, area.minX + halfWidth, area.maxX - halfWidth) - x;
-  const centerX = Math.abs(shift) < halfWidth ? x + shift : x;
+  const shiftDp = clamp(x, area.minX + halfWidthDp, area.maxX - halfWidthDp) - x;
+  const centerX = Math.abs(shiftDp) < halfWidthDp ? x + shiftDp : x;
   return [
-    { x: centerX, y: y - clearance - halfHeight },
-    { x: centerX, y: y + clearance + halfHeight },
-    { x: x + clearance + halfWidth, y },
-    { x: x - clearance - halfWidth, y },
-    { x: x + halfWidth, y: y - clearance - halfHeight },
-    { x: x - halfWidth, y: y - clearance - halfHeight },
-    { x: x + halfWidth, y: y + clearance + halfHeight },
-    { x: x - halfWidth, y: y + clearance + halfHeight },
-  ].map(center => createBoundsAround(center, halfWidth, halfHeight));
+    { x: centerX, y: y - clearanceDp - halfHeightDp },
+    { x: centerX, y: y + clearanceDp + halfHeightDp },
+    { x: x + clearanceDp + halfWidthDp, y },
+    { x: x - clearanceDp - halfWidthDp, y },
+    { x: x + halfWidthDp, y: y - clearanceDp - halfHeightDp },
+    { x: x - halfWidthDp, y: y - clearanceDp - halfHeightDp },
+    { x: x + halfWidthDp, y: y + clearanceDp + halfHeightDp },
+    { x: x - halfWidthDp, y: y + clearanceDp + halfHeightDp },
+  ].map(center => createBoundsAround(center, halfWidthDp, halfHeightDp));
 }
 
 /**
@@ -119,7 +119,7 @@ export function placeLabels(nodes: readonly PlacedNode[], layout: LabelLayout): 
   for (const { node, position, radiusDp } of candidates) {
     const text = getNodeName(node);
     const boxes = listCandidateBoxes(position, radiusDp, text, layout);
-    const reach = computeBounds(
+    const searchBounds = computeBounds(
       boxes.flatMap(({ minX, minY, maxX, maxY }) => [
         { x: minX, y: minY },
         { x: maxX, y: maxY },
@@ -128,12 +128,12 @@ export function placeLabels(nodes: readonly PlacedNode[], layout: LabelLayout): 
     const neighbourBoxes = symbolBoxes
       .filter(
         symbol =>
-          intersectsBounds(symbol.box, reach) &&
+          intersectsBounds(symbol.box, searchBounds) &&
           measureDistancePx(symbol.position, position) > STACKED_DISTANCE_DP,
       )
       .map(symbol => symbol.box);
     const nearbyBoxes = [
-      ...occupiedBoxes.filter(box => intersectsBounds(box, reach)),
+      ...occupiedBoxes.filter(box => intersectsBounds(box, searchBounds)),
       ...neighbourBoxes,
     ];
     const freeBoxes = boxes.filter(

@@ -59,8 +59,8 @@ function thinNodes(nodes: readonly CaveNode[], spacingPx: number): CaveNode[] {
   // The grid bounds the number of nodes that the pairwise comparison sees.
   const keptNodes: CaveNode[] = [];
   for (const node of nodes.filter(createCellClaimer(spacingPx))) {
-    const reach = createBoundsAround(node, spacingPx);
-    if (!keptNodes.some(kept => containsPoint(reach, kept))) {
+    const spacingBounds = createBoundsAround(node, spacingPx);
+    if (!keptNodes.some(kept => containsPoint(spacingBounds, kept))) {
       keptNodes.push(node);
     }
   }
@@ -68,7 +68,7 @@ function thinNodes(nodes: readonly CaveNode[], spacingPx: number): CaveNode[] {
 }
 
 /**
- * Returns the nodes to draw: those on screen, thinned where symbols would bury the passages. A node
+ * Returns the nodes to draw: those on screen, thinned where symbols would hide the passages. A node
  * at one of `markedPoints` is always drawn.
  */
 export function placeNodes(

@@ -15,7 +15,7 @@ import { createPolylineGetter } from './review';
 import type { Review } from './types';
 
 /** How far along an arm its direction is tested, as a multiple of `tolerancePx`. */
-const PROBE_DISTANCE = 5;
+const PROBE_DISTANCE_FACTOR = 5;
 /** An arm runs along a passage if it advances along it by this fraction of its own advance. */
 const MIN_PARALLEL_FRACTION = 0.9;
 
@@ -25,7 +25,7 @@ function measureDeviationPx(arm: Point[], points: Point[], tolerancePx: number):
   if (start.distancePx > tolerancePx) {
     return Infinity;
   }
-  const probePx = Math.min(PROBE_DISTANCE * tolerancePx, measurePolylinePx(points) / 2);
+  const probePx = Math.min(PROBE_DISTANCE_FACTOR * tolerancePx, measurePolylinePx(points) / 2);
   const probePoint = getPointAlongPolyline(arm, probePx);
   const probe = projectOntoPolyline(points, probePoint);
   const isParallel =

@@ -13,7 +13,7 @@ import { RegionEditor } from './RegionEditor';
 import type { Subtraction } from './subtractKnownPassages';
 
 /** How far apart two lines can run within one wide passage, as a multiple of `tolerancePx`. */
-const MAX_PARALLEL_DISTANCE = 3;
+const MAX_PARALLEL_DISTANCE_FACTOR = 3;
 const SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
 function getPointAtFraction(points: Point[], fraction: number): Point {
@@ -53,7 +53,7 @@ function findParallels({ known, added }: Subtraction, tolerancePx: number): Pass
   const knownRegions = new RegionEditor(known);
   const knownByNodeId = groupByEndNode(known.passages);
   const addedByNodeId = groupByEndNode(added.passages);
-  const radiusPx = MAX_PARALLEL_DISTANCE * tolerancePx;
+  const radiusPx = MAX_PARALLEL_DISTANCE_FACTOR * tolerancePx;
   const required = new Set(
     added.passages.filter(
       passage =>

@@ -135,7 +135,10 @@ function postponeCrossings(reviewer: Reviewer): Reviewer {
   return askCrossings(postponed, [], step.isAccepting);
 }
 
-function accept({ caveMap, state }: Reviewer, { pieceIds, details }: Acceptance): Reviewer {
+function applyAcceptance(
+  { caveMap, state }: Reviewer,
+  { pieceIds, details }: Acceptance,
+): Reviewer {
   const result = acceptPieces({ caveMap, review: state.review }, pieceIds, details);
   const accepted: ReviewState = {
     review: result.review,
@@ -194,13 +197,13 @@ function applyAction(reviewer: Reviewer, action: ReviewAction): Reviewer {
       return askCrossings(reviewer, unaskedIds, true);
     }
     case 'accept':
-      return accept(reviewer, action.acceptance);
+      return applyAcceptance(reviewer, action.acceptance);
     case 'cancel':
       return cancelStep(reviewer);
   }
 }
 
-/** Only `accept` and `answerCrossing` can return a different `caveMap`. */
+/** Only `applyAcceptance` and `answerCrossing` can return a different `caveMap`. */
 export function reduceReview(reviewer: Reviewer, action: ReviewAction): Reviewer {
   try {
     return applyAction(updateState(reviewer, { notice: null }), action);

@@ -11,9 +11,9 @@ import type { Piece } from './types';
 
 // The lengths below are multiples of `tolerancePx`.
 /** A shorter remainder beside the known passages is the difference between two tracings of one. */
-const MIN_REMAINDER_LENGTH = 3;
+const MIN_REMAINDER_LENGTH_FACTOR = 3;
 /** How far from a new passage a station without passages may be and still be linked to it. */
-const MAX_STATION_DISTANCE = 2;
+const MAX_STATION_DISTANCE_FACTOR = 2;
 
 /** Two draft maps with the same nodes. */
 export interface Subtraction {
@@ -50,7 +50,11 @@ function linkIsolatedStations(
     ({ id }) => knownNodeIds.has(id) && !passagesByNodeId.has(id),
   );
   return stations.reduce((draftMap, station) => {
-    const passage = findNearestPassage(draftMap, station, MAX_STATION_DISTANCE * tolerancePx);
+    const passage = findNearestPassage(
+      draftMap,
+      station,
+      MAX_STATION_DISTANCE_FACTOR * tolerancePx,
+    );
     if (!passage) {
       return draftMap;
     }
@@ -77,7 +81,7 @@ function removeStubs(
     const endIds = getEndNodeIds(passage);
     const lengthPx = measurePolylinePx(getPassagePoints(passage, nodesById));
     return (
-      lengthPx < MIN_REMAINDER_LENGTH * tolerancePx &&
+      lengthPx < MIN_REMAINDER_LENGTH_FACTOR * tolerancePx &&
       (endIds.every(id => knownByNodeId.has(id)) ||
         (endIds.some(isKnown) && endIds.some(isDeadEnd)))
     );

@@ -4,11 +4,11 @@ import type { Task } from './task';
 import type { PreparedSurvey } from './types';
 
 /** How far a tap may miss a passage, as a fraction of the sheet. */
-const MAX_TAP_ERROR = 0.008;
+const MAX_TAP_ERROR_FRACTION = 0.008;
 const MIN_TAP_RADIUS_PX = 6;
 /** How far outside an open entrance a tap may be: in the entrance's half-widths, and of the sheet. */
 const MAX_ENTRANCE_DISTANCE_RADII = 3;
-const MAX_ENTRANCE_DISTANCE = 0.1;
+const MAX_ENTRANCE_DISTANCE_FRACTION = 0.1;
 const RAY_COUNT = 32;
 
 interface Hit {
@@ -23,7 +23,10 @@ function castRay(
   tapRadiusPx: number,
   angleRad: number,
 ): Hit | null {
-  const maxDistancePx = Math.max(tapRadiusPx, MAX_ENTRANCE_DISTANCE * getSheetSizePx(survey));
+  const maxDistancePx = Math.max(
+    tapRadiusPx,
+    MAX_ENTRANCE_DISTANCE_FRACTION * getSheetSizePx(survey),
+  );
   const dx = Math.cos(angleRad);
   const dy = Math.sin(angleRad);
   const getIndexAt = (distancePx: number): number =>
@@ -57,7 +60,7 @@ export function* findNearestPassagePixel(
   const tapRadiusPx = Math.max(
     minRadiusPx,
     MIN_TAP_RADIUS_PX,
-    MAX_TAP_ERROR * getSheetSizePx(survey),
+    MAX_TAP_ERROR_FRACTION * getSheetSizePx(survey),
   );
   let nearest: Hit | null = null;
   for (let ray = 0; ray < RAY_COUNT; ray++) {

@@ -20,10 +20,10 @@ import { findBrokenRoutes } from '../../../src/lib/routing';
 import { buildCave, buildCaveMap, buildRoute } from '../../support/caveBuilders';
 import { buildRoutedCave } from '../../support/storage';
 
-const moveB: CaveMapEdit = map => moveNode(map, 'B', { x: 50, y: 50 });
-const calibrate: CaveMapEdit = map =>
+const moveNodeB: CaveMapEdit = map => moveNode(map, 'B', { x: 50, y: 50 });
+const changeCalibration: CaveMapEdit = map =>
   calibrateCave(map, { metresPerPixel: 2, northOffsetDeg: 90, declinationDeg: 3 });
-const splitAB: CaveMapEdit = map =>
+const splitPassageAB: CaveMapEdit = map =>
   splitPassage(map, {
     passageId: 'A-B',
     point: { x: 99, y: 0 },
@@ -43,10 +43,10 @@ function recordEdits(
 }
 
 test.each<[string, CaveMapEdit]>([
-  ['a move', moveB],
+  ['a move', moveNodeB],
   ['a deletion', map => deleteNode(map, 'B')],
-  ['a split', splitAB],
-  ['a recalibration', calibrate],
+  ['a split', splitPassageAB],
+  ['a recalibration', changeCalibration],
 ])('undo reverts %s, and redo repeats it', (_, edit) => {
   const undone = undoEdit(recordEdits([edit]));
   expect(undone.caveMap).toEqual(buildRoutedCave());
@@ -61,22 +61,25 @@ test('undoing a deletion mends the routes that it broke', () => {
 
 test('undo keeps a route saved since the edit', () => {
   const route = buildRoute(['A', 'B'], { id: 'route-2' });
-  const history = recordEdits([splitAB, map => ({ ...map, routes: [...map.routes, route] })]);
+  const history = recordEdits([
+    splitPassageAB,
+    map => ({ ...map, routes: [...map.routes, route] }),
+  ]);
   expect(undoEdit(history).caveMap.routes).toContainEqual(route);
 });
 
 test('undo does not restore a route deleted since the edit', () => {
-  expect(undoEdit(recordEdits([splitAB, setRoutes()])).caveMap.routes).toEqual([]);
+  expect(undoEdit(recordEdits([splitPassageAB, setRoutes()])).caveMap.routes).toEqual([]);
 });
 
 test('undo keeps the path of a route replanned since the split', () => {
   const route = buildRoute(['B', 'C']);
-  expect(undoEdit(recordEdits([splitAB, setRoutes(route)])).caveMap.routes).toEqual([route]);
+  expect(undoEdit(recordEdits([splitPassageAB, setRoutes(route)])).caveMap.routes).toEqual([route]);
 });
 
 test('undoing a split mends a route renamed since, and keeps its name', () => {
   const history = recordEdits([
-    splitAB,
+    splitPassageAB,
     map => ({ ...map, routes: [{ ...map.routes[0], name: 'Renamed' }] }),
   ]);
   expect(undoEdit(history).caveMap.routes).toMatchObject([
@@ -85,7 +88,10 @@ test('undoing a split mends a route renamed since, and keeps its name', () => {
 });
 
 test('undo keeps the name given to the cave since the edit', () => {
-  const history = recordEdits([moveB, map => ({ ...map, cave: { ...map.cave, name: 'Renamed' } })]);
+  const history = recordEdits([
+    moveNodeB,
+    map => ({ ...map, cave: { ...map.cave, name: 'Renamed' } }),
+  ]);
   expect(undoEdit(history).caveMap).toEqual({
     ...buildRoutedCave(),
     cave: buildCave({ name: 'Renamed' }),
@@ -94,21 +100,21 @@ test('undo keeps the name given to the cave since the edit', () => {
 
 test('the first calibration cannot be undone', () => {
   const uncalibratedMap = buildCaveMap({ cave: buildCave({ metresPerPixel: null }) });
-  const history = recordEdits([calibrate], createHistory(uncalibratedMap));
+  const history = recordEdits([changeCalibration], createHistory(uncalibratedMap));
   expect(undoEdit(history).caveMap.cave.metresPerPixel).toBe(2);
 });
 
 test('a new edit discards the redo steps', () => {
-  expect(recordEdits([moveB], undoEdit(recordEdits([splitAB]))).redoSteps).toEqual([]);
+  expect(recordEdits([moveNodeB], undoEdit(recordEdits([splitPassageAB]))).redoSteps).toEqual([]);
 });
 
 test('the history drops its oldest steps', () => {
-  const history = recordEdits(Array(MAX_UNDO_COUNT + 5).fill(moveB));
+  const history = recordEdits(Array(MAX_UNDO_COUNT + 5).fill(moveNodeB));
   expect(history.undoSteps).toHaveLength(MAX_UNDO_COUNT);
 });
 
 test('an amendment adds no step and survives undo and redo', () => {
-  const history = amendHistory(recordEdits([moveB]), map =>
+  const history = amendHistory(recordEdits([moveNodeB]), map =>
     updateNode(map, 'A', { label: 'Adit' }),
   );
   expect(history.undoSteps).toHaveLength(1);

@@ -12,11 +12,11 @@ const TOLERANCE_PX = 8;
 
 /** Returns each passage as its end positions, rounded to 20 px and sorted. */
 function listLinks(caveMap: CaveMap): string[] {
-  const round = (value: number): number => Math.round(value / 20) * 20;
+  const roundToGrid = (value: number): number => Math.round(value / 20) * 20;
   return caveMap.passages
     .map(passage =>
       getEndNodes(caveMap, passage)
-        .map(({ x, y }) => `${round(x)},${round(y)}`)
+        .map(({ x, y }) => `${roundToGrid(x)},${roundToGrid(y)}`)
         .sort()
         .join(' '),
     )

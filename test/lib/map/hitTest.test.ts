@@ -18,36 +18,36 @@ const shapes = buildPassageShapes(nodes, [
   buildPassage('a', 'bottom', { id: 'lower' }),
 ]);
 
-function tapAt({ x, y }: Point, scale = 1, layers: Partial<HitTestContent> = {}) {
+function resolveTapAt({ x, y }: Point, scale = 1, layers: Partial<HitTestContent> = {}) {
   const imageSize = { width: 1000, height: 1000 };
   const content = { imageSize, nodes, shapes, lines: [], markers: [], ...layers };
   return resolveTap({ x: x * scale, y: y * scale }, { scale, offsetX: 0, offsetY: 0 }, content);
 }
 
 test('the touch radius is constant on screen', () => {
-  expect(tapAt({ x: 100, y: 60 }, 0.5).nodeIds).toEqual(['a']);
-  expect(tapAt({ x: 100, y: 60 }, 1).nodeIds).toEqual([]);
+  expect(resolveTapAt({ x: 100, y: 60 }, 0.5).nodeIds).toEqual(['a']);
+  expect(resolveTapAt({ x: 100, y: 60 }, 1).nodeIds).toEqual([]);
 });
 
 test('of two separate nodes within reach, only the nearer is hit', () => {
-  expect(tapAt({ x: 512, y: 100 }).nodeIds).toEqual(['besideB']);
+  expect(resolveTapAt({ x: 512, y: 100 }).nodeIds).toEqual(['besideB']);
 });
 
 test('stacked nodes are all hit, nearest first', () => {
-  expect(tapAt({ x: 310, y: 500 }).nodeIds).toEqual(['bottom', 'top']);
+  expect(resolveTapAt({ x: 310, y: 500 }).nodeIds).toEqual(['bottom', 'top']);
 });
 
 test('a passage is hit along its bends', () => {
-  expect(tapAt({ x: 400, y: 205 }).passageIds).toEqual(['bent']);
+  expect(resolveTapAt({ x: 400, y: 205 }).passageIds).toEqual(['bent']);
 });
 
 test('passages drawn on top of each other are all hit', () => {
-  expect(tapAt({ x: 245, y: 400 }).passageIds).toEqual(['upper', 'lower']);
+  expect(resolveTapAt({ x: 245, y: 400 }).passageIds).toEqual(['upper', 'lower']);
 });
 
 test('lines and markers are hit by their ids', () => {
   const point = { x: 800, y: 800 };
-  const tap = tapAt(point, 1, {
+  const tap = resolveTapAt(point, 1, {
     lines: [{ id: 'line', kind: 'suggested', points: [{ x: 700, y: 800 }, point] }],
     markers: [{ id: 'marker', kind: 'question', ...point }],
   });
@@ -55,7 +55,10 @@ test('lines and markers are hit by their ids', () => {
 });
 
 test('a tap beside the image is flagged and clamped to it', () => {
-  expect(tapAt({ x: -40, y: 700 })).toMatchObject({ isOnImage: false, point: { x: 0, y: 700 } });
+  expect(resolveTapAt({ x: -40, y: 700 })).toMatchObject({
+    isOnImage: false,
+    point: { x: 0, y: 700 },
+  });
 });
 
 test('a dragged node stays joined to the nearest vertex of each of its passages', () => {

@@ -35,7 +35,7 @@ export function findLowestCost(
   targetIds: readonly string[],
   rules: SearchRules = {},
 ): number {
-  function search(nodeId: string, visitedIds: readonly string[]): number {
+  function findLowestCostFrom(nodeId: string, visitedIds: readonly string[]): number {
     if (targetIds.includes(nodeId)) {
       return 0;
     }
@@ -43,11 +43,11 @@ export function findLowestCost(
       const nextId = getDestinationId(passage, nodeId, rules);
       return nextId === null || visitedIds.includes(nextId)
         ? Infinity
-        : computeCost(passage) + search(nextId, [...visitedIds, nextId]);
+        : computeCost(passage) + findLowestCostFrom(nextId, [...visitedIds, nextId]);
     });
     return Math.min(...costs);
   }
-  return search(startNodeId, [startNodeId]);
+  return findLowestCostFrom(startNodeId, [startNodeId]);
 }
 
 /** Asserts that `rules` allow every step of `path` and that its totals are those of its passages. */

@@ -6,10 +6,10 @@ import { buildPoints } from '../../support/caveBuilders';
 import { listDegrees } from '../../support/listDegrees';
 import { CROSSING, EAST_ARM, NORTH_ARM, SOUTH_ARM, T_JUNCTION, WEST_ARM } from './networks';
 import {
-  acceptAll,
-  acceptAt,
+  acceptAllPieces,
+  acceptPiecesAt,
   buildNetwork,
-  dropAt,
+  dropPiecesAt,
   isConnected,
   startReview,
 } from './reviewDriver';
@@ -20,39 +20,39 @@ function answerFirstCrossing(state: ReviewedMap, answer: CrossingAnswer): Review
 
 describe('accepting', () => {
   test('stores the pieces with their junction', () => {
-    expect(listDegrees(acceptAll(startReview(T_JUNCTION)).caveMap)).toEqual([1, 1, 1, 3]);
+    expect(listDegrees(acceptAllPieces(startReview(T_JUNCTION)).caveMap)).toEqual([1, 1, 1, 3]);
   });
 
   test('leaves no station for a dropped piece, and no two-way junction', () => {
-    const { caveMap } = acceptAll(dropAt(startReview(T_JUNCTION), SOUTH_ARM));
+    const { caveMap } = acceptAllPieces(dropPiecesAt(startReview(T_JUNCTION), SOUTH_ARM));
     expect(listDegrees(caveMap)).toEqual([1, 1]);
     expect(sumLengthsM(caveMap.passages)).toBeCloseTo(40);
   });
 
   test('keeps a two-way junction where the type changes', () => {
-    const first = acceptAt(startReview(T_JUNCTION), [WEST_ARM], { type: 'crawl' });
-    const { caveMap } = acceptAt(first, [EAST_ARM]);
+    const first = acceptPiecesAt(startReview(T_JUNCTION), [WEST_ARM], { type: 'crawl' });
+    const { caveMap } = acceptPiecesAt(first, [EAST_ARM]);
     expect(caveMap.passages.map(passage => passage.type)).toEqual(['crawl', 'walk']);
   });
 
   test('branches a later piece from the passage that was accepted earlier', () => {
-    const first = acceptAt(startReview(T_JUNCTION), [WEST_ARM, EAST_ARM]);
-    expect(listDegrees(acceptAll(first).caveMap)).toEqual([1, 1, 1, 3]);
+    const first = acceptPiecesAt(startReview(T_JUNCTION), [WEST_ARM, EAST_ARM]);
+    expect(listDegrees(acceptAllPieces(first).caveMap)).toEqual([1, 1, 1, 3]);
   });
 });
 
 describe('a crossing', () => {
   test('is two unjoined passages while it is unanswered', () => {
-    expect(listDegrees(acceptAll(startReview(CROSSING)).caveMap)).toEqual([1, 1, 1, 1]);
+    expect(listDegrees(acceptAllPieces(startReview(CROSSING)).caveMap)).toEqual([1, 1, 1, 1]);
   });
 
   test.each(['separate', 'later'] as const)('stays unjoined after the answer "%s"', answer => {
-    const { caveMap } = acceptAll(answerFirstCrossing(startReview(CROSSING), answer));
+    const { caveMap } = acceptAllPieces(answerFirstCrossing(startReview(CROSSING), answer));
     expect(isConnected(caveMap, WEST_ARM, NORTH_ARM)).toBe(false);
   });
 
   test('becomes one junction if the passages meet', () => {
-    const { caveMap } = acceptAll(answerFirstCrossing(startReview(CROSSING), 'meet'));
+    const { caveMap } = acceptAllPieces(answerFirstCrossing(startReview(CROSSING), 'meet'));
     expect(listDegrees(caveMap)).toEqual([1, 1, 1, 1, 4]);
   });
 
@@ -62,19 +62,19 @@ describe('a crossing', () => {
   });
 
   test('can be joined after its passages are accepted', () => {
-    const { caveMap } = answerFirstCrossing(acceptAll(startReview(CROSSING)), 'meet');
+    const { caveMap } = answerFirstCrossing(acceptAllPieces(startReview(CROSSING)), 'meet');
     expect(listDegrees(caveMap)).toEqual([1, 1, 1, 1, 4]);
   });
 
   test('continues a later arm into its own passage, not the one that it crosses', () => {
-    const first = acceptAt(startReview(CROSSING), [WEST_ARM, EAST_ARM, NORTH_ARM]);
-    const { caveMap } = acceptAll(first);
+    const first = acceptPiecesAt(startReview(CROSSING), [WEST_ARM, EAST_ARM, NORTH_ARM]);
+    const { caveMap } = acceptAllPieces(first);
     expect(isConnected(caveMap, SOUTH_ARM, NORTH_ARM)).toBe(true);
     expect(isConnected(caveMap, SOUTH_ARM, WEST_ARM)).toBe(false);
   });
 
   test('is not asked once one of its passages is dropped', () => {
-    const { caveMap, review } = dropAt(startReview(CROSSING), NORTH_ARM, SOUTH_ARM);
+    const { caveMap, review } = dropPiecesAt(startReview(CROSSING), NORTH_ARM, SOUTH_ARM);
     expect(findCrossings(caveMap, review)).toEqual([]);
   });
 
@@ -94,13 +94,13 @@ describe('a crossing', () => {
         ],
       },
     );
-    const { caveMap } = answerFirstCrossing(acceptAll(startReview(spiral)), 'meet');
+    const { caveMap } = answerFirstCrossing(acceptAllPieces(startReview(spiral)), 'meet');
     expect(listDegrees(caveMap)).toEqual([1, 1, 2, 4]);
   });
 });
 
 test('selecting connected pieces stops at a dropped piece', () => {
-  const { review } = dropAt(startReview(T_JUNCTION), SOUTH_ARM);
+  const { review } = dropPiecesAt(startReview(T_JUNCTION), SOUTH_ARM);
   const [west, east] = review.pieces;
   expect(findConnectedPieceIds(review, [west.id])).toEqual([west.id, east.id]);
 });

@@ -9,12 +9,12 @@ import { listDegrees } from '../../support/listDegrees';
 import { buildDrawnCave } from '../editing/drawnCave';
 import { CROSSING, NORTH_ARM, SOUTH_ARM, T_JUNCTION, WEST_ARM } from './networks';
 import {
-  acceptAll,
+  acceptAllPieces,
   buildNetwork,
-  dropAt,
+  dropPiecesAt,
   isConnected,
   startReview,
-  suggestMore,
+  addNetwork,
   type Position,
 } from './reviewDriver';
 
@@ -28,24 +28,26 @@ describe('over a traced passage', () => {
   });
 
   test('the accepted branch starts at a junction on that passage', () => {
-    expect(listDegrees(acceptAll(startReview(T_JUNCTION, TRACED)).caveMap)).toEqual([1, 1, 1, 3]);
+    expect(listDegrees(acceptAllPieces(startReview(T_JUNCTION, TRACED)).caveMap)).toEqual([
+      1, 1, 1, 3,
+    ]);
   });
 
   test('both parts of the split passage keep its hazards and its note', () => {
     const details = { type: 'water', isImpassable: true, note: 'Divers only' } as const;
     const traced = buildDrawnCave(ENDS, [['a', 'b', details]]);
-    const { passages } = acceptAll(startReview(T_JUNCTION, traced)).caveMap;
+    const { passages } = acceptAllPieces(startReview(T_JUNCTION, traced)).caveMap;
     expect(passages).toMatchObject([details, details, { type: 'walk', note: '' }]);
   });
 
   test('a saved route passes through the new junction', () => {
     const traced = buildDrawnCave(ENDS, [['a', 'b']], [buildRoute(['a', 'b'])]);
-    const [route] = acceptAll(startReview(T_JUNCTION, traced)).caveMap.routes;
+    const [route] = acceptAllPieces(startReview(T_JUNCTION, traced)).caveMap.routes;
     expect(route.nodeIds).toEqual(['a', expect.any(String), 'b']);
   });
 
   test('a passage that crosses it stays unjoined', () => {
-    const { caveMap } = acceptAll(startReview(CROSSING, TRACED));
+    const { caveMap } = acceptAllPieces(startReview(CROSSING, TRACED));
     expect(caveMap.passages).toContain(TRACED.passages[0]);
     expect(isConnected(caveMap, NORTH_ARM, SOUTH_ARM)).toBe(true);
     expect(isConnected(caveMap, NORTH_ARM, WEST_ARM)).toBe(false);
@@ -56,19 +58,21 @@ describe('over a traced passage', () => {
       ['a', 'middle'],
       ['middle', 'b'],
     ]);
-    const { caveMap } = acceptAll(startReview(CROSSING, traced));
+    const { caveMap } = acceptAllPieces(startReview(CROSSING, traced));
     expect(isConnected(caveMap, NORTH_ARM, WEST_ARM)).toBe(false);
   });
 
   test('a passage that crosses it is joined by the answer "meet"', () => {
     const state = startReview(CROSSING, TRACED);
-    const { caveMap } = acceptAll(answerCrossing(state, state.review.crossings[0].id, 'meet'));
+    const { caveMap } = acceptAllPieces(
+      answerCrossing(state, state.review.crossings[0].id, 'meet'),
+    );
     expect(listDegrees(caveMap)).toEqual([1, 1, 1, 1, 4]);
   });
 
   test('the suggestion continues from where the tracing stops', () => {
     const traced = buildDrawnCave({ a: [103, 504], b: [300, 497] }, [['a', 'b']]);
-    const { caveMap } = acceptAll(startReview(T_JUNCTION, traced));
+    const { caveMap } = acceptAllPieces(startReview(T_JUNCTION, traced));
     expect(listDegrees(caveMap)).toEqual([1, 1, 1, 2, 3]);
     expect(sumLengthsM(caveMap.passages)).toBeCloseTo(60, 0);
   });
@@ -102,7 +106,9 @@ test.each<[string, Position]>([
   ['just beyond the end of', [88, 500]],
   ['part way along', [250, 505]],
 ])('a lone station %s a suggested passage is linked to it', (_description, position) => {
-  const { caveMap } = acceptAll(startReview(T_JUNCTION, buildDrawnCave({ entrance: position })));
+  const { caveMap } = acceptAllPieces(
+    startReview(T_JUNCTION, buildDrawnCave({ entrance: position })),
+  );
   expect(caveMap.nodes[0]).toMatchObject({ id: 'entrance', x: position[0], y: position[1] });
   expect(listDegrees(caveMap)).not.toContain(0);
 });
@@ -110,23 +116,23 @@ test.each<[string, Position]>([
 describe('suggesting the same network again', () => {
   test('adds nothing to a review', () => {
     const state = startReview(CROSSING);
-    expect(suggestMore(state, CROSSING).review).toBe(state.review);
+    expect(addNetwork(state, CROSSING).review).toBe(state.review);
   });
 
   test('does not bring back a dropped piece', () => {
-    const state = suggestMore(dropAt(startReview(T_JUNCTION), SOUTH_ARM), T_JUNCTION);
+    const state = addNetwork(dropPiecesAt(startReview(T_JUNCTION), SOUTH_ARM), T_JUNCTION);
     expect(getKeptPieces(state.review)).toHaveLength(2);
   });
 
   test('adds nothing to a map whose crossing was left unjoined', () => {
-    const { caveMap } = acceptAll(startReview(CROSSING));
+    const { caveMap } = acceptAllPieces(startReview(CROSSING));
     expect(startReview(CROSSING, caveMap).review).toBe(EMPTY_REVIEW);
   });
 });
 
 test('a second suggestion branches from a piece of the first', () => {
   const main = buildNetwork({ west: [100, 500], east: [900, 500] }, [['west', 'east']]);
-  const { caveMap } = acceptAll(suggestMore(startReview(main), T_JUNCTION));
+  const { caveMap } = acceptAllPieces(addNetwork(startReview(main), T_JUNCTION));
   expect(listDegrees(caveMap)).toEqual([1, 1, 1, 3]);
 });
 

@@ -12,11 +12,11 @@ import type { SuggestedCrossing } from '../../../src/lib/tracing';
 import { assertValidCaveMap } from '../../../src/storage/validateCaveMap';
 import { listDegrees } from '../../support/listDegrees';
 import {
-  acceptAll,
+  acceptAllPieces,
   buildNetwork,
   isConnected,
   startReview,
-  suggestMore,
+  addNetwork,
   type Position,
 } from './reviewDriver';
 
@@ -61,7 +61,7 @@ function pickIds(records: { id: string }[], indices: number[]): string[] {
   return records.length > 0 ? indices.map(index => records[index % records.length].id) : [];
 }
 
-function arbitraryCommands(answers: CrossingAnswer[]): fc.Arbitrary<Command[]> {
+function createCommandsArbitrary(answers: CrossingAnswer[]): fc.Arbitrary<Command[]> {
   const indices = fc.array(fc.nat(50), { minLength: 1, maxLength: 8 });
   const drop = fc
     .tuple(indices, fc.boolean())
@@ -82,27 +82,31 @@ function arbitraryCommands(answers: CrossingAnswer[]): fc.Arbitrary<Command[]> {
           state,
         ),
   );
-  const suggestAgain: Command = state => suggestMore(state, GRID);
-  const reopen: Command = ({ caveMap }) => suggestMore({ caveMap, review: EMPTY_REVIEW }, GRID);
-  return fc.array(fc.oneof(drop, accept, accept, answer, fc.constantFrom(suggestAgain, reopen)), {
-    maxLength: 12,
-  });
+  const repeatSuggestion: Command = state => addNetwork(state, GRID);
+  const reopenReview: Command = ({ caveMap }) =>
+    addNetwork({ caveMap, review: EMPTY_REVIEW }, GRID);
+  return fc.array(
+    fc.oneof(drop, accept, accept, answer, fc.constantFrom(repeatSuggestion, reopenReview)),
+    {
+      maxLength: 12,
+    },
+  );
 }
 
 function runCommands(commands: Command[]): ReviewedMap {
   return commands.reduce((state, command) => command(state), startReview(GRID));
 }
 
-function acceptEverything({ caveMap, review }: ReviewedMap): CaveMap {
+function acceptWholeReview({ caveMap, review }: ReviewedMap): CaveMap {
   const pieceIds = review.pieces.map(piece => piece.id);
-  return acceptAll({ caveMap, review: setDropped(review, pieceIds, false) }).caveMap;
+  return acceptAllPieces({ caveMap, review: setDropped(review, pieceIds, false) }).caveMap;
 }
 
 const ANY_ANSWER: CrossingAnswer[] = ['meet', 'separate', 'later'];
 
 test('no review leaves a dangling passage or an orphan station', () => {
   fc.assert(
-    fc.property(arbitraryCommands(ANY_ANSWER), commands => {
+    fc.property(createCommandsArbitrary(ANY_ANSWER), commands => {
       const { caveMap } = runCommands(commands);
       expect(() => assertValidCaveMap(caveMap)).not.toThrow();
       expect(listDegrees(caveMap)).not.toContain(0);
@@ -112,8 +116,8 @@ test('no review leaves a dangling passage or an orphan station', () => {
 
 test('a crossing is never joined without the answer "meet"', () => {
   fc.assert(
-    fc.property(arbitraryCommands(['separate', 'later']), commands => {
-      const caveMap = acceptEverything(runCommands(commands));
+    fc.property(createCommandsArbitrary(['separate', 'later']), commands => {
+      const caveMap = acceptWholeReview(runCommands(commands));
       for (const row of LINE_INDICES) {
         for (const column of LINE_INDICES) {
           const onRow: Position = [SPACING_PX, (row + 0.5) * SPACING_PX];
@@ -127,8 +131,8 @@ test('a crossing is never joined without the answer "meet"', () => {
 
 test('accepting in any order stores each passage once', () => {
   fc.assert(
-    fc.property(arbitraryCommands(ANY_ANSWER), commands => {
-      const { passages } = acceptEverything(runCommands(commands));
+    fc.property(createCommandsArbitrary(ANY_ANSWER), commands => {
+      const { passages } = acceptWholeReview(runCommands(commands));
       expect(sumLengthsM(passages)).toBeCloseTo(GRID_LENGTH_M, 0);
     }),
   );
@@ -136,8 +140,8 @@ test('accepting in any order stores each passage once', () => {
 
 test('accepting in any order connects each line from end to end', () => {
   fc.assert(
-    fc.property(arbitraryCommands(ANY_ANSWER), commands => {
-      const caveMap = acceptEverything(runCommands(commands));
+    fc.property(createCommandsArbitrary(ANY_ANSWER), commands => {
+      const caveMap = acceptWholeReview(runCommands(commands));
       for (const offsetPx of LINE_INDICES.map(line => (line + 0.5) * SPACING_PX)) {
         expect(isConnected(caveMap, [SPACING_PX, offsetPx], [4 * SPACING_PX, offsetPx])).toBe(true);
         expect(isConnected(caveMap, [offsetPx, SPACING_PX], [offsetPx, 4 * SPACING_PX])).toBe(true);

@@ -36,10 +36,10 @@ export function buildNetwork(
 }
 
 export function startReview(network: SuggestedNetwork, caveMap = buildCaveMap()): ReviewedMap {
-  return suggestMore({ caveMap, review: EMPTY_REVIEW }, network);
+  return addNetwork({ caveMap, review: EMPTY_REVIEW }, network);
 }
 
-export function suggestMore({ caveMap, review }: ReviewedMap, network: SuggestedNetwork) {
+export function addNetwork({ caveMap, review }: ReviewedMap, network: SuggestedNetwork) {
   return { caveMap, review: addSuggestion(caveMap, review, network, TOLERANCE_PX) };
 }
 
@@ -54,11 +54,11 @@ function findPieceIds({ review }: ReviewedMap, positions: Position[]): string[] 
     .map(piece => piece.id);
 }
 
-export function dropAt(state: ReviewedMap, ...positions: Position[]): ReviewedMap {
+export function dropPiecesAt(state: ReviewedMap, ...positions: Position[]): ReviewedMap {
   return { ...state, review: setDropped(state.review, findPieceIds(state, positions), true) };
 }
 
-export function acceptAt(
+export function acceptPiecesAt(
   state: ReviewedMap,
   positions: Position[],
   details: Partial<PassageDetails> = {},
@@ -66,7 +66,7 @@ export function acceptAt(
   return acceptPieces(state, findPieceIds(state, positions), details);
 }
 
-export function acceptAll(state: ReviewedMap): ReviewedMap {
+export function acceptAllPieces(state: ReviewedMap): ReviewedMap {
   const pieceIds = getKeptPieces(state.review).map(piece => piece.id);
   return acceptPieces(state, pieceIds, {});
 }

@@ -32,10 +32,10 @@ describe('followPassage', () => {
 
   it.each([
     ['wall lines', {}],
-    ['colour fill', { fillColour: '#9fd0f5' }],
-    ['solid black', { fillColour: 'black' }],
-    ['pale fill', { fillColour: '#fff4e0' }],
-    ['grey ink on cream paper', { paperColour: '#f0e6c8', wallColour: '#909090' }],
+    ['colour fill', { fillColor: '#9fd0f5' }],
+    ['solid black', { fillColor: 'black' }],
+    ['pale fill', { fillColor: '#fff4e0' }],
+    ['grey ink on cream paper', { paperColor: '#f0e6c8', wallColor: '#909090' }],
     ['open ends', { hasOpenEnds: true }],
     ['a shadowed photograph', { overlay: drawShadow() }],
     ['a rotated grid as dark as the walls', { overlay: drawGrid(800, 150, 'black', 12) }],

@@ -24,7 +24,7 @@ const BRANCHED_PASSAGES = [MAIN_PASSAGE, SIDE_PASSAGE];
 const CROSS_SECTION =
   '<ellipse cx="300" cy="480" rx="30" ry="14" fill="none" stroke="black" stroke-width="3"/>';
 
-async function suggestFor(
+async function suggestNetworkFor(
   passages: Point[][],
   changes: Partial<Drawing> = {},
 ): Promise<SuggestedNetwork> {
@@ -56,7 +56,7 @@ function createCrossingPassages(angleDeg: number): Point[][] {
 describe('suggestNetwork', () => {
   it.each([
     ['wall lines', {}],
-    ['colour fill', { fillColour: '#f5c080' }],
+    ['colour fill', { fillColor: '#f5c080' }],
     ['a photographed grid', { overlay: drawGrid(800, 130, '#0004', 3) + drawShadow() }],
     ['a label beside a wall', { overlay: drawLabel({ x: 250, y: 200 }, 9) }],
     ['a leader line', { overlay: drawStroke(buildPoints([220, 186], [200, 110]), 'black', 2) }],
@@ -69,11 +69,11 @@ describe('suggestNetwork', () => {
       },
     ],
   ])('finds one junction and three ends in a drawing with %s', async (_style, changes) => {
-    expect(listDegrees(await suggestFor(BRANCHED_PASSAGES, changes))).toEqual([1, 1, 1, 3]);
+    expect(listDegrees(await suggestNetworkFor(BRANCHED_PASSAGES, changes))).toEqual([1, 1, 1, 3]);
   });
 
   it('keeps every line between the walls', async () => {
-    const polylines = listPolylines(await suggestFor(BRANCHED_PASSAGES));
+    const polylines = listPolylines(await suggestNetworkFor(BRANCHED_PASSAGES));
 
     const deviationsPx = polylines.map(line => measureDeviationPx(line, BRANCHED_PASSAGES));
     expect(Math.max(...deviationsPx)).toBeLessThan(PASSAGE_WIDTH_PX / 2);
@@ -82,7 +82,10 @@ describe('suggestNetwork', () => {
   it('suggests one line for a passage with a pale seam in its fill', async () => {
     const seam = drawStroke(buildPoints([240, 218], [400, 362]), 'white', 2);
 
-    const network = await suggestFor([MAIN_PASSAGE], { fillColour: '#f5c080', overlay: seam });
+    const network = await suggestNetworkFor([MAIN_PASSAGE], {
+      fillColor: '#f5c080',
+      overlay: seam,
+    });
 
     expect(network.passages).toHaveLength(1);
   });
@@ -100,13 +103,13 @@ describe('suggestNetwork', () => {
   it('leaves out an alcove', async () => {
     const alcove = buildPoints([320, 290], [330, 279]);
 
-    expect((await suggestFor([MAIN_PASSAGE, alcove])).passages).toHaveLength(1);
+    expect((await suggestNetworkFor([MAIN_PASSAGE, alcove])).passages).toHaveLength(1);
   });
 
   it('keeps a loop round an island of rock', async () => {
     const oxbow = buildPoints([150, 325], [300, 480], [350, 317]);
 
-    expect(listDegrees(await suggestFor([MAIN_PASSAGE, oxbow]))).toEqual([1, 1, 3, 3]);
+    expect(listDegrees(await suggestNetworkFor([MAIN_PASSAGE, oxbow]))).toEqual([1, 1, 3, 3]);
   });
 
   it('keeps a loop through a squeeze whose walls merge into one line', async () => {
@@ -116,20 +119,20 @@ describe('suggestNetwork', () => {
       drawStroke(buildPoints([389, 180], [560, 160]), 'white', 3, 'butt'),
     ].join('');
 
-    expect(listDegrees(await suggestFor([MAIN_PASSAGE], { overlay }))).toEqual([1, 1, 3, 3]);
+    expect(listDegrees(await suggestNetworkFor([MAIN_PASSAGE], { overlay }))).toEqual([1, 1, 3, 3]);
   });
 
   it('gives a ring two nodes, so that no passage ends where it starts', async () => {
     const ring = buildPoints([200, 150], [600, 170], [560, 450], [220, 420], [200, 150]);
 
-    expect(listDegrees(await suggestFor([ring]))).toEqual([2, 2]);
+    expect(listDegrees(await suggestNetworkFor([ring]))).toEqual([2, 2]);
   });
 
   it('flags the passage that bridges a break in the drawing', async () => {
     const erasure = drawStroke(buildPoints([300, 312], [340, 268]), 'white', 6);
 
-    const network = await suggestFor(BRANCHED_PASSAGES, {
-      fillColour: '#f5c080',
+    const network = await suggestNetworkFor(BRANCHED_PASSAGES, {
+      fillColor: '#f5c080',
       overlay: erasure,
     });
 
@@ -137,13 +140,13 @@ describe('suggestNetwork', () => {
   });
 
   it('reports no crossing at a three-way junction', async () => {
-    expect((await suggestFor(BRANCHED_PASSAGES)).crossings).toEqual([]);
+    expect((await suggestNetworkFor(BRANCHED_PASSAGES)).crossings).toEqual([]);
   });
 
   it('pairs the opposite arms of a crossing at any angle', async () => {
     await fc.assert(
       fc.asyncProperty(fc.integer({ min: 25, max: 90 }), async angleDeg => {
-        const network = await suggestFor(createCrossingPassages(angleDeg));
+        const network = await suggestNetworkFor(createCrossingPassages(angleDeg));
         const polylines = listPolylines(network);
         const getFarEnd = (passageId: string): Point => {
           const index = network.passages.findIndex(({ id }) => id === passageId);
@@ -166,7 +169,7 @@ describe('suggestNetwork', () => {
       drawStroke(upper, 'black', PASSAGE_WIDTH_PX + 6) +
       drawStroke(upper, 'white', PASSAGE_WIDTH_PX);
 
-    expect((await suggestFor([lower], { overlay })).crossings).toHaveLength(1);
+    expect((await suggestNetworkFor([lower], { overlay })).crossings).toHaveLength(1);
   });
 
   it.each([

@@ -157,7 +157,7 @@ describe('the passage sheet', () => {
 });
 
 describe('Move', () => {
-  async function selectForMove(point: Point) {
+  async function selectMoveTarget(point: Point) {
     const app = await openEditor(CAVE_MAP);
     await pressControl('Edit');
     await pressControl('Move');
@@ -166,14 +166,14 @@ describe('Move', () => {
   }
 
   test('dragging a station recomputes the lengths that are not overridden', async () => {
-    const app = await selectForMove(NODE_B);
+    const app = await selectMoveTarget(NODE_B);
     await dragOnMap(NODE_B, { x: 300, y: 100 });
     const { passages } = await app.readSavedMap();
     expect(passages.map(({ lengthM }) => lengthM)).toEqual([expect.closeTo(10), 100 / 3]);
   });
 
   test('dragging a new bend lengthens the passage', async () => {
-    const app = await selectForMove(ON_A_B);
+    const app = await selectMoveTarget(ON_A_B);
     await tapMap(ON_A_B);
     await dragOnMap(ON_A_B, { x: 300, y: 250 });
     expect((await app.readSavedMap()).passages[0].lengthM).toBeCloseTo(25);

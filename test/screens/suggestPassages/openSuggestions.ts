@@ -30,18 +30,18 @@ export async function openSuggestions(records: Partial<CaveMap> = {}) {
   return app;
 }
 
-export async function traceFrom(seed = ON_MAIN_PASSAGE) {
+export async function traceFromSeed(seed = ON_MAIN_PASSAGE) {
   await tapMap(seed);
   await finishFollowing();
 }
 
 export async function openReview() {
   const app = await openSuggestions();
-  await traceFrom();
+  await traceFromSeed();
   return app;
 }
 
-export async function acceptAll(crossingAnswer: 'They meet' | 'One is above' | 'Later') {
+export async function acceptAllPieces(crossingAnswer: 'They meet' | 'One is above' | 'Later') {
   await pressControl('Accept all');
   await pressControl(crossingAnswer);
   await pressControl('Add to map');

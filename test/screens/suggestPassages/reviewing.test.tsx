@@ -3,7 +3,7 @@ import { listDegrees } from '../../support/listDegrees';
 import { tapMap } from '../../support/mapGestures';
 import { enterText, pressControl } from '../../support/renderApp';
 import {
-  acceptAll,
+  acceptAllPieces,
   ON_CROSSING,
   ON_MAIN_PASSAGE,
   ON_SIDE_PASSAGE,
@@ -22,13 +22,13 @@ async function openSheetForSidePassage() {
 describe('accepting everything', () => {
   test('returns to the editor', async () => {
     const app = await openReview();
-    await acceptAll('They meet');
+    await acceptAllPieces('They meet');
     expect(app.getScreenName()).toBe('MapEditor');
   });
 
   test('is one undo step', async () => {
     const app = await openReview();
-    await acceptAll('They meet');
+    await acceptAllPieces('They meet');
     await pressControl('Undo');
     expect(await app.readSavedMap()).toMatchObject({ nodes: [], passages: [] });
   });
@@ -37,7 +37,7 @@ describe('accepting everything', () => {
     const app = await openReview();
     await tapMap(ON_SIDE_PASSAGE);
     await pressControl('Drop');
-    await acceptAll('They meet');
+    await acceptAllPieces('They meet');
     expect(listDegrees(await app.readSavedMap())).toEqual([1, 1, 1, 1, 4]);
   });
 
@@ -119,20 +119,20 @@ describe('accepting a selection', () => {
 describe('a crossing', () => {
   test('stays unjoined if one passage is above', async () => {
     const app = await openReview();
-    await acceptAll('One is above');
+    await acceptAllPieces('One is above');
     expect(listDegrees(await app.readSavedMap())).not.toContain(4);
   });
 
   test('that is left for later stays unjoined, and is still offered', async () => {
     const app = await openReview();
-    await acceptAll('Later');
+    await acceptAllPieces('Later');
     expect(listDegrees(await app.readSavedMap())).not.toContain(4);
     expect(screen.getByText('1 crossing not joined yet')).toBeOnTheScreen();
   });
 
   test('that is left for later can be joined after accepting', async () => {
     const app = await openReview();
-    await acceptAll('Later');
+    await acceptAllPieces('Later');
     await pressControl('Answer');
     await pressControl('They meet');
     expect(listDegrees(await app.readSavedMap())).toContain(4);

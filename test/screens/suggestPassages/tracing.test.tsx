@@ -9,7 +9,7 @@ import {
   ON_SEPARATE_CAVE,
   openReview,
   openSuggestions,
-  traceFrom,
+  traceFromSeed,
 } from './openSuggestions';
 
 jest.useFakeTimers();
@@ -22,7 +22,7 @@ test('one tap suggests the connected passages', async () => {
 test('a tap that just misses a passage on a small map still finds it', async () => {
   await openSuggestions();
   await layOutMap({ width: 300, height: 324 });
-  await traceFrom({ x: ON_MAIN_PASSAGE.x, y: ON_MAIN_PASSAGE.y - 30 });
+  await traceFromSeed({ x: ON_MAIN_PASSAGE.x, y: ON_MAIN_PASSAGE.y - 30 });
   expect(screen.getByText(/^6 pieces suggested/)).toBeOnTheScreen();
 });
 
@@ -41,35 +41,35 @@ test('cancelling the tracer returns to the prompt', async () => {
 
 test('a tap on blank paper says that no passage was found', async () => {
   await openSuggestions();
-  await traceFrom(BLANK_PAPER);
+  await traceFromSeed(BLANK_PAPER);
   expect(screen.getByText('Couldn’t find a passage here')).toBeOnTheScreen();
 });
 
 test('an unreadable survey image is reported', async () => {
   const app = await openSuggestions();
   app.services.fileStore.documents.clear();
-  await traceFrom();
+  await traceFromSeed();
   expect(screen.getByText('Couldn’t read the survey image')).toBeOnTheScreen();
 });
 
 test('a suggestion that would exceed the station limit is refused with the limit', async () => {
   const nodes = Array.from({ length: MAX_NODE_COUNT }, (_, index) => buildNode(`node-${index}`));
   await openSuggestions({ nodes });
-  await traceFrom();
+  await traceFromSeed();
   expect(screen.getByText(/A cave can hold 10,000 stations/)).toBeOnTheScreen();
 });
 
 test('a part that was missed joins the review', async () => {
   await openReview();
   await pressControl('Add more');
-  await traceFrom(ON_SEPARATE_CAVE);
+  await traceFromSeed(ON_SEPARATE_CAVE);
   expect(screen.getByText(/^7 pieces suggested/)).toBeOnTheScreen();
 });
 
 test('a part that is already suggested is not suggested twice', async () => {
   await openReview();
   await pressControl('Add more');
-  await traceFrom();
+  await traceFromSeed();
   expect(screen.getByText('Nothing new here')).toBeOnTheScreen();
 });
 
@@ -86,7 +86,7 @@ test('Escape is absent while the cave has no station', async () => {
 
 test('Escape opens at once during a review', async () => {
   const app = await openSuggestions({ nodes: [buildNode('entrance', ON_MAIN_PASSAGE)] });
-  await traceFrom();
+  await traceFromSeed();
   await pressControl('Escape');
   expect(app.getScreenName()).toBe('Escape');
 });

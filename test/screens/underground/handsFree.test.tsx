@@ -135,32 +135,32 @@ describe('timer', () => {
 });
 
 describe('an arrival by the timer', () => {
-  async function arriveByTimer() {
+  async function completeRouteByTimer() {
     const app = await startHandsFree('timed', { waypoint: 5 });
     await advanceTime(STEP_DURATION_MS);
     return app;
   }
 
   test('is reported as an estimate', async () => {
-    await arriveByTimer();
+    await completeRouteByTimer();
 
     expectText('This is an estimate');
   });
 
   test('is restored after a kill', async () => {
-    await (await arriveByTimer()).relaunchApp();
+    await (await completeRouteByTimer()).relaunchApp();
 
     expectText('This is an estimate');
   });
 
   test('keeps the screen on', async () => {
-    const { services } = await arriveByTimer();
+    const { services } = await completeRouteByTimer();
 
     expect(services.system.wakeLockCount).toBe(1);
   });
 
   test('offers the route back only once the caver confirms it', async () => {
-    await arriveByTimer();
+    await completeRouteByTimer();
     expectNoText('Route back');
     await pressControl('I am here');
 
@@ -168,14 +168,14 @@ describe('an arrival by the timer', () => {
   });
 
   test('is not restored once the caver confirms it', async () => {
-    const app = await arriveByTimer();
+    const app = await completeRouteByTimer();
     await pressControl('I am here');
 
     expect((await app.relaunchApp()).getScreenName()).toBe('CaveList');
   });
 
   test('is not restored once the caver ends it', async () => {
-    const app = await arriveByTimer();
+    const app = await completeRouteByTimer();
     await pressControl('End navigation');
     await pressControl('End');
 

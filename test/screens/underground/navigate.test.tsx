@@ -211,35 +211,35 @@ describe('way blocked', () => {
 });
 
 describe('arrival', () => {
-  async function arrive(caveMap = buildTripCave()) {
+  async function completeRoute(caveMap = buildTripCave()) {
     const app = await openNavigate({ waypoint: 5, caveMap });
     await pressControl('Next');
     return app;
   }
 
   test('logs every advance', async () => {
-    await arrive();
+    await completeRoute();
 
     expectText('You have arrived');
     expect(screen.getAllByText('Tap')).toHaveLength(5);
   });
 
   test('Back takes back the last advance', async () => {
-    await arrive();
+    await completeRoute();
     await pressControl('Back');
 
     expectText('Waypoint 5 of 6');
   });
 
   test('Finish leaves without a question', async () => {
-    const app = await arrive();
+    const app = await completeRoute();
     await pressControl('Finish');
 
     expect(app.getScreenName()).toBe('CaveOverview');
   });
 
   test('Route back leads to the first waypoint', async () => {
-    await arrive();
+    await completeRoute();
     await pressControl('Route back');
 
     expectText('To A');
@@ -247,13 +247,13 @@ describe('arrival', () => {
   });
 
   test('Route back says when a one-way passage forces another way', async () => {
-    await arrive(buildTripCave({ passages: { 'B-C': { oneWay: true } } }));
+    await completeRoute(buildTripCave({ passages: { 'B-C': { oneWay: true } } }));
 
     expectText(/not the way you came/);
   });
 
   test('Route back is not offered when there is no way back', async () => {
-    await arrive(buildTripCave({ passages: { 'D-E': { oneWay: true } } }));
+    await completeRoute(buildTripCave({ passages: { 'D-E': { oneWay: true } } }));
 
     expectText('No route back to A');
     expect(screen.queryByLabelText('Route back')).toBeNull();

@@ -10,7 +10,7 @@ function removeRequest(editor: Editor, request: FollowRequest): Editor {
 }
 
 /** Highlights the lines that stay straight, and keeps the screen open so that the user sees why. */
-function leaveStraight(editor: Editor, requests: FollowRequest[], message: string): Editor {
+function keepLinesStraight(editor: Editor, requests: FollowRequest[], message: string): Editor {
   const passageIds = requests
     .filter(request => isAwaitingFollow(editor.caveMap, request))
     .map(request => request.passageId);
@@ -25,14 +25,14 @@ function leaveStraight(editor: Editor, requests: FollowRequest[], message: strin
 }
 
 export function declineFollow(editor: Editor, request: FollowRequest, message: string): Editor {
-  return leaveStraight(removeRequest(editor, request), [request], message);
+  return keepLinesStraight(removeRequest(editor, request), [request], message);
 }
 
 export function cancelFollow(editor: Editor): Editor {
   const { followQueue } = editor.state;
   const subject = followQueue.length === 1 ? 'The line is' : 'The lines are';
   const message = `Stopped following. ${subject} straight.`;
-  return leaveStraight(updateState(editor, { followQueue: [] }), followQueue, message);
+  return keepLinesStraight(updateState(editor, { followQueue: [] }), followQueue, message);
 }
 
 /** Returns requests for what an edit from `before` to `after` has made of a waiting line. */

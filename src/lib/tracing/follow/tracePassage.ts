@@ -6,7 +6,7 @@ import { simplifyCentreline } from '../simplifyCentreline';
 import type { Task } from '../task';
 import type { FollowResult, PreparedSurvey } from '../types';
 import { convertToImagePoint, convertToWorkingPoint } from '../workingSize';
-import { centrePath } from './centrePath';
+import { centerPath } from './centerPath';
 import { findLeastCostPath } from './findLeastCostPath';
 
 export function* tracePassage(survey: PreparedSurvey, from: Point, to: Point): Task<FollowResult> {
@@ -22,7 +22,7 @@ export function* tracePassage(survey: PreparedSurvey, from: Point, to: Point): T
     return { status: 'declined', reason: 'notConnected' };
   }
   const points = [workingFrom, ...path.map(index => getPixelPoint(survey, index)), workingTo];
-  const centreline = yield* centrePath(survey, points);
+  const centreline = yield* centerPath(survey, points);
   const bendPoints = (yield* simplifyCentreline(survey, centreline)).slice(1, -1);
   return {
     status: 'followed',

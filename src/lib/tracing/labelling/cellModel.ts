@@ -14,10 +14,10 @@ const NARROW_SIDE_BONUS = 0.1;
 /** Penalty for calling open paper a passage, per pixel of area divided by the search radius. */
 const OPEN_AREA_PENALTY = 0.5;
 /** Open paper larger than this fraction of the sheet is rock, even if a frame encloses it. */
-const MAX_CHAMBER_AREA = 0.08;
+const MAX_CHAMBER_AREA_FRACTION = 0.08;
 /** Two cells on the same side of a wall also touch for this length inside its ink. */
 const WALL_OVERLAP_PX = 4;
-const CERTAIN = 1e9;
+const HARD_CONSTRAINT_PENALTY = 1e9;
 
 export const PASSAGE = 1;
 export const ROCK = -1;
@@ -46,13 +46,13 @@ export function* buildCellModel(
   searchRadiusPx: number,
 ): Task<CellModel> {
   const priors = new Float64Array(openAreas).map(area =>
-    area > MAX_CHAMBER_AREA * labels.length
-      ? -CERTAIN
+    area > MAX_CHAMBER_AREA_FRACTION * labels.length
+      ? -HARD_CONSTRAINT_PENALTY
       : (-OPEN_AREA_PENALTY * area) / searchRadiusPx,
   );
-  priors[NO_CELL] = -CERTAIN;
-  priors[FILL_CELL] = CERTAIN;
-  priors[SOLID_CELL] = CERTAIN;
+  priors[NO_CELL] = -HARD_CONSTRAINT_PENALTY;
+  priors[FILL_CELL] = HARD_CONSTRAINT_PENALTY;
+  priors[SOLID_CELL] = HARD_CONSTRAINT_PENALTY;
   const model = {
     priors,
     wallBiases: new Float64Array(priors.length),

@@ -7,7 +7,7 @@ import { flipCell, type FlipSearch } from './flipSearch';
 /** A cluster starts at each boundary whose penalty is at least this. */
 const MIN_SEED_PENALTY = 4;
 /** A cluster stops growing after this many cells without improvement, or this far from its best. */
-const MAX_FRUITLESS_FLIP_COUNT = 200;
+const MAX_NON_IMPROVING_FLIP_COUNT = 200;
 const MAX_PENALTY_INCREASE = 300;
 /** Bounds the time on a sheet that is all clutter. */
 const MAX_TOTAL_FLIP_COUNT = 30_000;
@@ -25,7 +25,7 @@ function* growCluster(search: FlipSearch, seed: number): Task<number> {
   let bestChange = 0;
   let bestCount = 0;
   queue.push(seed, flipCosts[seed]);
-  while (flipped.size - bestCount < MAX_FRUITLESS_FLIP_COUNT) {
+  while (flipped.size - bestCount < MAX_NON_IMPROVING_FLIP_COUNT) {
     const queuedCost = queue.peekValue();
     const cell = queue.pop();
     if (cell === undefined) {
@@ -57,7 +57,7 @@ function* growCluster(search: FlipSearch, seed: number): Task<number> {
 
 /**
  * Lowers the total penalty of `states` in place, by Kernighan-Lin moves. They repair what belief
- * propagation leaves inverted, such as a bay of rock taken for passage beside a passage taken for rock.
+ * propagation leaves inverted, such as rock labelled `PASSAGE` beside a passage labelled `ROCK`.
  */
 export function* flipClusters(model: CellModel, search: FlipSearch): Task {
   const { firstCells, secondCells, couplings } = model;

@@ -24,14 +24,14 @@ export function* createFlipSearch(model: CellModel, states: Int8Array): Task<Fli
       yield;
     }
   }
-  function link(cell: number, neighbour: number, coupling: number): void {
+  function addCoupling(cell: number, neighbour: number, coupling: number): void {
     neighbours[cell].push(neighbour);
     neighbourCouplings[cell].push(coupling);
     flipCosts[cell] += coupling * states[cell] * states[neighbour];
   }
   for (let edge = 0; edge < couplings.length; edge++) {
-    link(firstCells[edge], secondCells[edge], couplings[edge]);
-    link(secondCells[edge], firstCells[edge], couplings[edge]);
+    addCoupling(firstCells[edge], secondCells[edge], couplings[edge]);
+    addCoupling(secondCells[edge], firstCells[edge], couplings[edge]);
     if (edge % PIXELS_PER_CHUNK === 0) {
       yield;
     }

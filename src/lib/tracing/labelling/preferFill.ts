@@ -3,7 +3,7 @@ import { FILL_CELL, SOLID_CELL } from '../segmentation/splitIntoCells';
 import { PASSAGE, ROCK } from './cellModel';
 
 /** A drawing is colour-filled if fill has this share of the walls between passage and rock. */
-const MIN_FILL_SHARE = 0.75;
+const MIN_FILL_FRACTION = 0.75;
 
 /**
  * In a colour-filled drawing, blank paper is never passage. Resets such cells in `states`, which
@@ -18,7 +18,7 @@ export function preferFill(boundaries: Boundary[], states: Int8Array): void {
       fillWallLength += firstCell === FILL_CELL ? markLength : 0;
     }
   }
-  if (fillWallLength > MIN_FILL_SHARE * wallLength) {
+  if (fillWallLength > MIN_FILL_FRACTION * wallLength) {
     states.fill(ROCK);
     states[FILL_CELL] = PASSAGE;
     states[SOLID_CELL] = PASSAGE;

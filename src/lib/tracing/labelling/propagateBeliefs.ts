@@ -51,7 +51,7 @@ export function* propagateBeliefs(model: CellModel, initialWidthWeight: number):
     toFirst: new Float64Array(model.couplings.length),
     toSecond: new Float64Array(model.couplings.length),
   };
-  // Rock spreads from the open paper before any cell leans to passage; otherwise regions invert.
+  // Rock spreads from the open paper before the wall biases apply; otherwise regions invert.
   yield* runPhase(model, messages);
   model.wallBiases.forEach((bias, cell) => {
     messages.beliefs[cell] += bias + (1 - initialWidthWeight) * model.widthBiases[cell];

@@ -26,8 +26,8 @@ interface Arm {
   angleRad: number;
 }
 
-/** Returns the edges that leave `vertices`, except `link`, in angular order around `centre`. */
-function listArms(vertices: Vertex[], centre: Point, link?: Edge): Arm[] {
+/** Returns the edges that leave `vertices`, except `link`, in angular order around `center`. */
+function listArms(vertices: Vertex[], center: Point, link?: Edge): Arm[] {
   return vertices
     .flatMap(vertex =>
       vertex.edges
@@ -35,7 +35,7 @@ function listArms(vertices: Vertex[], centre: Point, link?: Edge): Arm[] {
         .map(edge => {
           const samplePx = Math.max(MIN_ARM_SAMPLE_PX, ARM_SAMPLE_RADII * vertex.radiusPx);
           const { x, y } = getPointAlongPolyline(getPointsFrom(edge, vertex), samplePx);
-          return { edge, vertex, angleRad: Math.atan2(y - centre.y, x - centre.x) };
+          return { edge, vertex, angleRad: Math.atan2(y - center.y, x - center.x) };
         }),
     )
     .sort((first, second) => first.angleRad - second.angleRad);

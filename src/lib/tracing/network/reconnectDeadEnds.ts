@@ -4,10 +4,10 @@ import type { PreparedSurvey } from '../types';
 import type { SkeletonGraph } from './skeletonGraph';
 
 /** The longest link from a dead end to another centreline, as a fraction of the sheet. */
-const MAX_LINK_LENGTH = 0.014;
+const MAX_LINK_LENGTH_FRACTION = 0.014;
 
 /** Returns the predecessor of each pixel within `stepCount` steps of `start`, nearest first. */
-function* floodFrom(
+function* findPredecessors(
   offsets: number[],
   start: number,
   stepCount: number,
@@ -42,7 +42,7 @@ export function* reconnectDeadEnds(
 ): Task {
   const { passageMask, ink } = survey;
   const offsets = getNeighbourOffsets(survey);
-  const stepCount = MAX_LINK_LENGTH * getSheetSizePx(survey);
+  const stepCount = MAX_LINK_LENGTH_FRACTION * getSheetSizePx(survey);
   const isDrawn = (index: number): boolean => passageMask[index] === 1 || ink[index] === 1;
   const isCentreline = (index: number): boolean => skeleton[index] === 1;
   const isOpen = (index: number): boolean => passageMask[index] === 1 || isCentreline(index);
@@ -52,8 +52,8 @@ export function* reconnectDeadEnds(
       continue;
     }
     const tip = getPixelIndex(survey, vertex.point);
-    const connected = yield* floodFrom(offsets, tip, 2 * stepCount, isOpen);
-    const predecessors = yield* floodFrom(offsets, tip, stepCount, isDrawn);
+    const connected = yield* findPredecessors(offsets, tip, 2 * stepCount, isOpen);
+    const predecessors = yield* findPredecessors(offsets, tip, stepCount, isDrawn);
     let index = Array.from(predecessors.keys()).find(
       pixel => isCentreline(pixel) && !connected.has(pixel),
     );

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { type Component, findComponents, measureExtentPx, paintRuns } from '../raster/components';
+import { type Component, findComponents, measureDiagonalPx, paintRuns } from '../raster/components';
 import { getNeighbourOffsets, getPixelIndex, getPixelPoint, getSheetSizePx } from '../raster/grid';
 import type { Task } from '../task';
 import type { PreparedSurvey } from '../types';
@@ -12,7 +12,7 @@ const PAPER_COST = 4;
 const MAX_BRIDGE_COST = 0.05;
 /** A piece must be this much longer than its bridge's cost, which excludes labels and sections. */
 const MIN_EXTENT_TO_COST_RATIO = 3;
-const MIN_PIECE_EXTENT = 0.012;
+const MIN_PIECE_EXTENT_FRACTION = 0.012;
 const EXPANSIONS_PER_CHUNK = 256;
 
 interface Search {
@@ -114,8 +114,8 @@ export function* selectCave(survey: PreparedSurvey, seed: number): Task<Uint8Arr
     const piece = pieceNumbers[index] > 0 ? pieces[pieceNumbers[index] - 1] : null;
     if (piece && !search.reachedPieces.has(piece)) {
       const isAccepted =
-        measureExtentPx(piece) >=
-        Math.max(MIN_PIECE_EXTENT * sheetSizePx, MIN_EXTENT_TO_COST_RATIO * costs[index]);
+        measureDiagonalPx(piece) >=
+        Math.max(MIN_PIECE_EXTENT_FRACTION * sheetSizePx, MIN_EXTENT_TO_COST_RATIO * costs[index]);
       if (isAccepted) {
         yield* acceptBridge(search, index);
       }

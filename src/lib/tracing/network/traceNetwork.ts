@@ -18,7 +18,7 @@ import { thinMask } from './thinMask';
 const MIN_BRANCH_M = 2;
 const MIN_BRANCH_RANGE: SheetRange = [0.008, 0.02];
 /** A network shorter than this fraction of the sheet is a letter, a symbol or a cross-section. */
-const MIN_NETWORK_LENGTH = 0.06;
+const MIN_NETWORK_LENGTH_FRACTION = 0.06;
 
 /** Thins `mask` in place to its skeleton, and returns the skeleton's cleaned graph. */
 function* extractGraph(survey: PreparedSurvey, mask: Uint8Array): Task<SkeletonGraph> {
@@ -49,7 +49,7 @@ export function* traceNetwork(
   const graph = yield* extractGraph(survey, mask);
   yield 0.9;
   const lengthPx = Array.from(graph.edges).reduce((sum, edge) => sum + edge.lengthPx, 0);
-  if (lengthPx < MIN_NETWORK_LENGTH * getSheetSizePx(survey)) {
+  if (lengthPx < MIN_NETWORK_LENGTH_FRACTION * getSheetSizePx(survey)) {
     return { status: 'noPassage' };
   }
   splitLoops(graph);

@@ -107,7 +107,7 @@ export function* findComponents(grid: Grid, mask: Uint8Array, value: 0 | 1): Tas
 }
 
 /** Returns the diagonal of the component's bounding box. */
-export function measureExtentPx({ minX, maxX, minY, maxY }: Component): number {
+export function measureDiagonalPx({ minX, maxX, minY, maxY }: Component): number {
   return Math.hypot(maxX - minX + 1, maxY - minY + 1);
 }
 

@@ -51,7 +51,7 @@ function* seedFront(grid: Grid, field: DistanceField, sources: Int32Array): Task
 }
 
 /** Continues a breadth-first search whose first `seedCount` pixels have distance 1. */
-function* propagate(
+function* propagateDistances(
   { width }: Grid,
   field: DistanceField,
   seedCount: number,
@@ -86,7 +86,7 @@ export function* measureDistanceOutside(
   yield* paintRuns(distances, yield* findRuns(grid, mask, 1), 0);
   const field = { distances, order: new Int32Array(mask.length) };
   const seedCount = yield* seedFront(grid, field, yield* listPixels(grid, mask));
-  return yield* propagate(grid, field, seedCount, maxDistance);
+  return yield* propagateDistances(grid, field, seedCount, maxDistance);
 }
 
 /** Measures the distance from each pixel of the binary `mask` to the nearest pixel outside it. */
@@ -107,5 +107,5 @@ export function* measureDistanceInside(grid: Grid, mask: Uint8Array): Task<Dista
       }
     }
   });
-  return yield* propagate(grid, { distances, order }, seedCount, UNREACHED - 1);
+  return yield* propagateDistances(grid, { distances, order }, seedCount, UNREACHED - 1);
 }

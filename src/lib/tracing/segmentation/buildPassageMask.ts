@@ -1,5 +1,5 @@
 import { PASSAGE } from '../labelling/cellModel';
-import { findComponents, measureExtentPx, paintRuns } from '../raster/components';
+import { findComponents, measureDiagonalPx, paintRuns } from '../raster/components';
 import { convertToSheetPx, type Sheet, type SheetRange } from '../sheet';
 import { forEachChunk, type Task } from '../task';
 import type { Cells } from './splitIntoCells';
@@ -37,10 +37,10 @@ export function* buildPassageMask(
   }
   const maxBoulderArea = convertToSheetPx(grid, MAX_BOULDER_SIZE_M, MAX_BOULDER_SIZE_RANGE) ** 2;
   for (const hole of yield* findComponents(grid, mask, 0)) {
-    const isChamberCentre = cellStates[labels[hole.runs[0].start]] === PASSAGE;
-    const isSliver = hole.area <= MAX_SLIVER_THICKNESS_PX * measureExtentPx(hole);
+    const isChamberCenter = cellStates[labels[hole.runs[0].start]] === PASSAGE;
+    const isSliver = hole.area <= MAX_SLIVER_THICKNESS_PX * measureDiagonalPx(hole);
     // The component in the first row is the paper around the cave.
-    if (hole.minY > 0 && (hole.area <= maxBoulderArea || isSliver || isChamberCentre)) {
+    if (hole.minY > 0 && (hole.area <= maxBoulderArea || isSliver || isChamberCenter)) {
       yield* paintRuns(mask, hole.runs, 1);
     }
   }

@@ -15,7 +15,7 @@ const TINT_RADIUS_BLOCKS = 4;
 const SHADOW_RADIUS_BLOCKS = 1;
 
 /** The colour of blank paper in each block of the image. */
-export interface PaperColours extends Grid {
+export interface PaperColors extends Grid {
   /** Red, green and blue. */
   channels: Float32Array[];
   /** The typical interquartile range of brightness within a block, as a fraction of the paper's. */
@@ -82,7 +82,7 @@ function* closeDarkPatches(blocks: Grid, values: Float32Array, radius: number): 
 }
 
 /** Estimates the paper under the drawing, so that uneven light and a colour cast cancel out. */
-export function* estimatePaper(image: RgbaImage): Task<PaperColours> {
+export function* estimatePaper(image: RgbaImage): Task<PaperColors> {
   const blocks = {
     width: Math.ceil(image.width / PAPER_BLOCK_PX),
     height: Math.ceil(image.height / PAPER_BLOCK_PX),

@@ -17,13 +17,13 @@ const MAX_SKEW_RAD = 0.07;
 /** Closer lines are two fits of the same line. */
 const WALL_SPACING_RANGE_PX = [6, 32];
 /** A frame's standard deviation along its length, as a fraction of the shorter edge. */
-const MIN_FRAME_SPREAD = 0.15;
+const MIN_FRAME_SPREAD_FRACTION = 0.15;
 
 /** Count, Σx, Σy, Σx², Σxy and Σy² of a set of pixels. */
 type Moments = number[];
 
 export interface Line {
-  centre: Point;
+  center: Point;
   /** A unit vector. */
   direction: Point;
   /** The standard deviation of its pixels across it. */
@@ -38,15 +38,15 @@ interface FittedLine extends Line {
 /** Fits a line by total least squares. */
 function fitLine(moments: Moments): FittedLine {
   const [count, sumX, sumY, sumXx, sumXy, sumYy] = moments;
-  const centre = { x: sumX / count, y: sumY / count };
-  const varianceX = sumXx / count - centre.x ** 2;
-  const varianceY = sumYy / count - centre.y ** 2;
-  const covariance = sumXy / count - centre.x * centre.y;
+  const center = { x: sumX / count, y: sumY / count };
+  const varianceX = sumXx / count - center.x ** 2;
+  const varianceY = sumYy / count - center.y ** 2;
+  const covariance = sumXy / count - center.x * center.y;
   const angleRad = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
   const anisotropy = Math.hypot(2 * covariance, varianceX - varianceY);
   return {
     moments,
-    centre,
+    center,
     direction: { x: Math.cos(angleRad), y: Math.sin(angleRad) },
     spreadPx: Math.sqrt((varianceX + varianceY + anisotropy) / 2),
     thicknessPx: Math.sqrt(Math.max(0, varianceX + varianceY - anisotropy) / 2),
@@ -103,8 +103,8 @@ function continuesLine(line: FittedLine, segment: FittedLine): boolean {
   if (Math.abs(x * segment.direction.y - y * segment.direction.x) > MAX_ANGLE_ERROR_RAD) {
     return false;
   }
-  const dx = segment.centre.x - line.centre.x;
-  const dy = segment.centre.y - line.centre.y;
+  const dx = segment.center.x - line.center.x;
+  const dy = segment.center.y - line.center.y;
   const alongPx = Math.abs(x * dx + y * dy);
   // The direction of a short line is uncertain, so the tolerance grows with the extrapolation.
   const tolerancePx = MAX_OFFSET_PX + (0.2 * alongPx) / line.spreadPx;
@@ -124,7 +124,7 @@ function areAligned({ direction: first }: Line, { direction: second }: Line): bo
 function areWallPair(first: FittedLine, second: FittedLine): boolean {
   const { x, y } = first.direction;
   const offsetPx = Math.abs(
-    x * (second.centre.y - first.centre.y) - y * (second.centre.x - first.centre.x),
+    x * (second.center.y - first.center.y) - y * (second.center.x - first.center.x),
   );
   const isParallel =
     Math.abs(x * second.direction.y - y * second.direction.x) <= MAX_ANGLE_ERROR_RAD;
@@ -157,7 +157,8 @@ export function* findGridLines(contrast: Contrast, pixels: Int32Array): Task<Lin
   const gridLines = singleLines.filter(
     line => singleLines.filter(other => areAligned(line, other)).length >= MIN_GRID_LINE_COUNT,
   );
-  const isFrame = (line: FittedLine): boolean => line.spreadPx > MIN_FRAME_SPREAD * shorterEdgePx;
+  const isFrame = (line: FittedLine): boolean =>
+    line.spreadPx > MIN_FRAME_SPREAD_FRACTION * shorterEdgePx;
   return gridLines.length > 0
     ? singleLines.filter(line => gridLines.includes(line) || isFrame(line))
     : [];

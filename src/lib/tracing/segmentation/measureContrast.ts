@@ -1,7 +1,7 @@
 import type { Grid } from '../raster/grid';
 import type { Task } from '../task';
 import type { RgbaImage } from '../types';
-import { estimatePaper, PAPER_BLOCK_PX, type PaperColours } from './estimatePaper';
+import { estimatePaper, PAPER_BLOCK_PX, type PaperColors } from './estimatePaper';
 
 /** A mark is darker than the paper by this fraction, and by this multiple of the paper's noise. */
 const MIN_CONTRAST = 0.07;
@@ -22,10 +22,10 @@ export interface Contrast extends Grid {
   fill: Uint8Array;
 }
 
-function measureSpan(
+function measureRunContrast(
   data: RgbaImage['data'],
   { darkness, shaded, fill }: Contrast,
-  { channels, noise }: PaperColours,
+  { channels, noise }: PaperColors,
   block: number,
   start: number,
   end: number,
@@ -72,7 +72,7 @@ export function* measureContrast(image: RgbaImage): Task<Contrast> {
     for (let column = 0; column < paper.width; column++) {
       const start = y * width + Math.max(1, column * PAPER_BLOCK_PX);
       const end = y * width + Math.min(width - 1, (column + 1) * PAPER_BLOCK_PX);
-      measureSpan(image.data, contrast, paper, firstBlock + column, start, end);
+      measureRunContrast(image.data, contrast, paper, firstBlock + column, start, end);
     }
     yield;
   }

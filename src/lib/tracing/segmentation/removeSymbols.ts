@@ -4,15 +4,15 @@ import {
   type Component,
   findComponents,
   findRuns,
-  measureExtentPx,
+  measureDiagonalPx,
   paintRuns,
 } from '../raster/components';
 import { getSheetSizePx, type Grid } from '../raster/grid';
 import type { Task } from '../task';
 
 /** A detached mark smaller than this fraction of the sheet is a letter, a symbol or a dash. */
-const MAX_SYMBOL_EXTENT = 0.022;
-const MAX_UNDERLINE_LENGTH = 0.15;
+const MAX_SYMBOL_EXTENT_FRACTION = 0.022;
+const MAX_UNDERLINE_LENGTH_FRACTION = 0.15;
 const MAX_UNDERLINE_SLOPE = 0.08;
 const MIN_DASH_EXTENT_PX = 4;
 /** A dash has a mean thickness below this fraction of its length. */
@@ -22,7 +22,7 @@ const LETTER_SPACING_RATIO = 0.8;
 
 /** A dash of a conjectural wall is one stroke: it crosses each of its rows about once. */
 function isStroke(component: Component): boolean {
-  const extentPx = measureExtentPx(component);
+  const extentPx = measureDiagonalPx(component);
   const rowCount = component.maxY - component.minY + 1;
   return (
     extentPx >= MIN_DASH_EXTENT_PX &&
@@ -34,18 +34,19 @@ function isStroke(component: Component): boolean {
 function isHorizontalRule({ minX, maxX, minY, maxY }: Component, sheetSizePx: number): boolean {
   const lengthPx = maxX - minX;
   return (
-    lengthPx < MAX_UNDERLINE_LENGTH * sheetSizePx && maxY - minY < MAX_UNDERLINE_SLOPE * lengthPx
+    lengthPx < MAX_UNDERLINE_LENGTH_FRACTION * sheetSizePx &&
+    maxY - minY < MAX_UNDERLINE_SLOPE * lengthPx
   );
 }
 
 /** Returns the small marks and the underlines among `components`, except dashes of a wall. */
 function* findSymbols(components: Component[], sheetSizePx: number): Task<Component[]> {
-  const maxExtentPx = MAX_SYMBOL_EXTENT * sheetSizePx;
+  const maxExtentPx = MAX_SYMBOL_EXTENT_FRACTION * sheetSizePx;
   const strokes: Component[] = [];
   const letters: Component[] = [];
   const specks: Component[] = [];
   for (const component of components) {
-    const extentPx = measureExtentPx(component);
+    const extentPx = measureDiagonalPx(component);
     if (extentPx < maxExtentPx ? isStroke(component) : isHorizontalRule(component, sheetSizePx)) {
       strokes.push(component);
     } else if (extentPx < maxExtentPx) {
@@ -72,7 +73,7 @@ function* selectNearLetters(
   for (const stroke of strokes) {
     yield;
     const { minX, minY, maxX, maxY } = stroke;
-    const margin = Math.min(maxMarginPx, LETTER_SPACING_RATIO * measureExtentPx(stroke));
+    const margin = Math.min(maxMarginPx, LETTER_SPACING_RATIO * measureDiagonalPx(stroke));
     if (letterIndex.search(minX - margin, minY - margin, maxX + margin, maxY + margin).length > 0) {
       selected.push(stroke);
     }

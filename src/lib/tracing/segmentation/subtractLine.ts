@@ -7,10 +7,10 @@ const MIN_DRAWN_LENGTH_PX = 20;
 /** A cross-section this much darker than the line's median includes a wall. */
 const MIN_WALL_DARKNESS_RATIO = 1.5;
 
-/** The pixels of a line, and the index step that is perpendicular to it. */
-function rasteriseLine(
+/** Returns the pixels of a line, and the index step that is perpendicular to it. */
+function rasterizeLine(
   { width, height }: Contrast,
-  { centre, direction }: Line,
+  { center, direction }: Line,
   marginPx: number,
 ): { indices: number[]; acrossStride: number } {
   const isHorizontal = Math.abs(direction.x) >= Math.abs(direction.y);
@@ -18,7 +18,7 @@ function rasteriseLine(
     ? [width, height, 1, width]
     : [height, width, width, 1];
   const slope = isHorizontal ? direction.y / direction.x : direction.x / direction.y;
-  const intercept = isHorizontal ? centre.y - slope * centre.x : centre.x - slope * centre.y;
+  const intercept = isHorizontal ? center.y - slope * center.x : center.x - slope * center.y;
   const indices: number[] = [];
   for (let along = 0; along < length; along++) {
     const across = Math.round(intercept + slope * along);
@@ -48,7 +48,7 @@ function findDrawnPositions(peaks: number[]): number[] {
 export function subtractLine(contrast: Contrast, line: Line): void {
   const { darkness } = contrast;
   const halfWidthPx = Math.round(2 * line.thicknessPx) + 1;
-  const { indices, acrossStride } = rasteriseLine(contrast, line, halfWidthPx);
+  const { indices, acrossStride } = rasterizeLine(contrast, line, halfWidthPx);
   const peaks = indices.map(index =>
     Math.max(darkness[index - acrossStride], darkness[index], darkness[index + acrossStride]),
   );

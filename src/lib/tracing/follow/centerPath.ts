@@ -33,9 +33,9 @@ function findWidestPoint(
 }
 
 /** A least-cost path cuts corners. Moves each of its `points` sideways towards the passage's middle. */
-export function* centrePath(survey: PreparedSurvey, points: Point[]): Task<Point[]> {
+export function* centerPath(survey: PreparedSurvey, points: Point[]): Task<Point[]> {
   const lastIndex = points.length - 1;
-  const centred: Point[] = [];
+  const centered: Point[] = [];
   for (const [index, point] of points.entries()) {
     const before = points[Math.max(0, index - TANGENT_STEP_COUNT)];
     const after = points[Math.min(lastIndex, index + TANGENT_STEP_COUNT)];
@@ -45,10 +45,10 @@ export function* centrePath(survey: PreparedSurvey, points: Point[]): Task<Point
       measureDistancePx(point, points[0]),
       measureDistancePx(point, points[lastIndex]),
     );
-    centred.push(
+    centered.push(
       findWidestPoint(survey, point, normal, MAX_SHIFT_TO_TAP_DISTANCE_RATIO * tapDistancePx),
     );
     yield;
   }
-  return centred;
+  return centered;
 }
