@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import type { CaveMap, CaveNode, Point, Route } from '../lib/cave/types';
-import { getPathPoints } from '../lib/map/routeLayers';
+import { getPathPoints } from '../lib/map/pathPoints';
 import { buildRouteLayers, type RouteLayers } from '../lib/planning/routeLayers';
 import { checkRoute, type CaveGraph } from '../lib/routing';
 

@@ -1,5 +1,5 @@
 import type { CaveMap } from '../cave/types';
-import { getPathPoints } from '../map/routeLayers';
+import { getPathPoints } from '../map/pathPoints';
 import type { MapLine, MapMarker } from '../map/types';
 import type { RoutePath } from '../routing';
 import { getStopNodeId, listStopSlots, type RouteDraft } from '../routing/routeDraft';

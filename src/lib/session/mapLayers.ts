@@ -1,7 +1,7 @@
 import { getPassagePoints, measureDistancePx } from '../cave/geometry';
 import { indexById } from '../cave/indexById';
 import type { CaveMap, CaveNode } from '../cave/types';
-import { getPathPoints } from '../map/routeLayers';
+import { getPathPoints } from '../map/pathPoints';
 import type { MapLine, MapMarker } from '../map/types';
 import type { RouteStep } from '../routing';
 import type { EscapeOffer } from './escape';

@@ -7,7 +7,7 @@ import { createCoverageEstimator } from '../../../src/lib/map/occupancyGrid';
 import { groupPassages, placePassageSigns } from '../../../src/lib/map/passageScene';
 import { buildPassageShapes } from '../../../src/lib/map/passageShapes';
 import { buildLineData } from '../../../src/lib/map/pathData';
-import { getPathPoints } from '../../../src/lib/map/routeLayers';
+import { getPathPoints } from '../../../src/lib/map/pathPoints';
 import { buildNode, buildPassage, buildPoints } from '../../support/caveBuilders';
 
 const size = { width: 400, height: 400 };
