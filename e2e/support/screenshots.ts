@@ -35,6 +35,7 @@ export function registerScreenshot(
     await reachState({ page, preview });
     const { fontScale } = test.info().project.metadata;
     if (fontScale) {
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
       await scaleText(page, fontScale);
     }
     await saveScreenshot(page, name);
