@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Compass from 'lucide-react-native/icons/compass';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { EscapeButton } from '../components/common/EscapeButton';
 import { PANEL_OVERLAP } from '../components/common/Panel';
 import { Screen } from '../components/common/Screen';
 import { CaveMapView } from '../components/map/CaveMapView';
+import { CompassButton } from '../components/map/CompassButton';
 import { MapButton } from '../components/map/MapButton';
 import type { CaveMapViewHandle } from '../components/map/types';
 import { buildEscapeView } from '../components/mapCheck/escapeView';
@@ -120,11 +120,7 @@ function CaveOverview({ readyMap }: { readyMap: ReadyCaveMap }): ReactElement {
         insets={{ bottom: PANEL_OVERLAP }}
         rightControls={
           <>
-            <MapButton
-              icon={Compass}
-              label="Compass"
-              onPress={() => navigation.navigate('Compass')}
-            />
+            <CompassButton />
             <MapButton icon={Pencil} label="Edit map" onPress={openEditor} />
             <MapButton icon={Layers} label="Map tools" onPress={() => setIsToolMenuOpen(true)} />
           </>

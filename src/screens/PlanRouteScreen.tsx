@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Compass from 'lucide-react-native/icons/compass';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { CaveMapGate } from '../components/cave/CaveMapGate';
@@ -8,7 +7,7 @@ import { NameSheet } from '../components/common/NameSheet';
 import { PANEL_OVERLAP } from '../components/common/Panel';
 import { Screen } from '../components/common/Screen';
 import { CaveMapView } from '../components/map/CaveMapView';
-import { MapButton } from '../components/map/MapButton';
+import { CompassButton } from '../components/map/CompassButton';
 import type { CaveMapViewHandle } from '../components/map/types';
 import { PlanPanel } from '../components/routes/PlanPanel';
 import { StopSheets } from '../components/routes/StopSheets';
@@ -91,13 +90,7 @@ function RoutePlannerView({ readyMap, routeId }: RoutePlannerViewProps): ReactEl
         isMuted={path !== null}
         insets={{ bottom: PANEL_OVERLAP }}
         onTap={tap => stopPicker.selectNodes(tap.nodeIds)}
-        rightControls={
-          <MapButton
-            icon={Compass}
-            label="Compass"
-            onPress={() => navigation.navigate('Compass')}
-          />
-        }
+        rightControls={<CompassButton />}
       />
       <PlanPanel
         planner={planner}

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import Compass from 'lucide-react-native/icons/compass';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -9,6 +7,7 @@ import { EscapeButton } from '../components/common/EscapeButton';
 import { Panel, PANEL_OVERLAP } from '../components/common/Panel';
 import { Screen } from '../components/common/Screen';
 import { CaveMapView } from '../components/map/CaveMapView';
+import { CompassButton } from '../components/map/CompassButton';
 import { MapButton } from '../components/map/MapButton';
 import type { CaveMapViewHandle } from '../components/map/types';
 import { SessionGate } from '../components/navigate/SessionGate';
@@ -25,7 +24,6 @@ import {
 } from '../lib/session';
 
 function SessionMapContent({ session }: { session: Session }): ReactElement {
-  const navigation = useNavigation();
   const mapRef = useRef<CaveMapViewHandle>(null);
   const { caveMap } = useSessionCaveMap(session);
   const { steps } = session.itinerary;
@@ -52,11 +50,7 @@ function SessionMapContent({ session }: { session: Session }): ReactElement {
         controlSize="large"
         rightControls={
           <>
-            <MapButton
-              icon={Compass}
-              label="Compass"
-              onPress={() => navigation.navigate('Compass')}
-            />
+            <CompassButton />
             <MapButton
               icon={LocateFixed}
               label="Show my position"

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import Compass from 'lucide-react-native/icons/compass';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -10,6 +8,7 @@ import { buildEditorLayers } from '../../lib/editing/editor';
 import { SPACING } from '../../styles/theme';
 import { PANEL_OVERLAP } from '../common/Panel';
 import { CaveMapView } from '../map/CaveMapView';
+import { CompassButton } from '../map/CompassButton';
 import { MapButton } from '../map/MapButton';
 import type { CaveMapViewHandle } from '../map/types';
 import { EditorStatus } from './EditorStatus';
@@ -30,7 +29,6 @@ export function EditorMap({
   mapRef,
   onFocusNodes,
 }: EditorMapProps): ReactElement {
-  const navigation = useNavigation();
   const [overlayHeight, setOverlayHeight] = useState(0);
   const layers = useMemo(() => buildEditorLayers(editor), [editor]);
 
@@ -70,13 +68,7 @@ export function EditorMap({
             />
           </View>
         }
-        rightControls={
-          <MapButton
-            icon={Compass}
-            label="Compass"
-            onPress={() => navigation.navigate('Compass')}
-          />
-        }
+        rightControls={<CompassButton />}
         onTap={tap => dispatch({ type: 'tap', tap })}
         onDragEnd={(target, point) => dispatch({ type: 'drag', target, point })}
       />
