@@ -1,6 +1,7 @@
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { applySessionEvent, type SessionEvent } from '../lib/session';
+import { playAdvanceCue } from '../services/feedback';
 
 /** Returns a function that applies an event, and confirms an advance by vibration and tone. */
 export function useSessionDispatch(): (event: SessionEvent) => void {
@@ -15,8 +16,7 @@ export function useSessionDispatch(): (event: SessionEvent) => void {
       return nextSession;
     });
     if (isApplied && event.type === 'advance') {
-      feedback.vibrate('advance');
-      feedback.playTone();
+      playAdvanceCue(feedback);
     }
   };
 }

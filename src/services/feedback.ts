@@ -5,3 +5,9 @@ export interface Feedback {
   vibrate(kind: VibrationKind): void;
   playTone(): void;
 }
+
+/** Confirms a waypoint advance. Settings plays the same cue, so that its test is representative. */
+export function playAdvanceCue(feedback: Feedback): void {
+  feedback.vibrate('advance');
+  feedback.playTone();
+}

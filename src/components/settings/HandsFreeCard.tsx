@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
 import { SHAKE_THRESHOLD_RANGE_G } from '../../lib/settings';
+import { playAdvanceCue } from '../../services/feedback';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -26,11 +27,6 @@ export function HandsFreeCard(): ReactElement {
   const { feedback } = useServices();
   const { settings, updateSettings } = useSettings();
   const [isMeterOn, setIsMeterOn] = useState(false);
-
-  function testFeedback(): void {
-    feedback.vibrate('advance');
-    feedback.playTone();
-  }
 
   return (
     <Card title="Hands-free" icon={Vibrate}>
@@ -68,7 +64,7 @@ export function HandsFreeCard(): ReactElement {
         variant="soft"
         size="regular"
         icon={Volume2}
-        onPress={testFeedback}
+        onPress={() => playAdvanceCue(feedback)}
       />
       <AppText variant="caption" color="textSecondary">
         Felt nothing? Turn off battery saver, and turn on touch feedback in the phone’s settings.

@@ -9,6 +9,7 @@ import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { useShake } from '../../hooks/useShake';
 import { computeMagnitude } from '../../lib/sensors';
 import { formatCount } from '../../lib/units';
+import { playAdvanceCue } from '../../services/feedback';
 import { RADII, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
@@ -39,8 +40,7 @@ export function ShakeMeter(): ReactElement {
     },
     onShake: () => {
       setShakeCount(count => count + 1);
-      feedback.vibrate('advance');
-      feedback.playTone();
+      playAdvanceCue(feedback);
     },
   });
   const levelStyle = useAnimatedStyle(() => ({
